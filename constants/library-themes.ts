@@ -1,0 +1,32 @@
+import { DarkTheme, type NativeStackNavigationOptions, type Theme } from 'expo-router';
+import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+
+import { colors } from './theme';
+
+export const paperTheme: MD3Theme = {
+  ...MD3DarkTheme,
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colors.accent,
+    onPrimary: colors.onAccent,
+    background: colors.background,
+    surface: colors.card,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.textSecondary,
+    outline: colors.muted,
+    outlineVariant: colors.border,
+    error: colors.error,
+  },
+};
+
+export const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.background,
+  },
+};
+
+export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };

@@ -1,0 +1,1 @@
+export const workoutText = {} as const;
