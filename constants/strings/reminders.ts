@@ -1,1 +1,1 @@
-export const reminders = {} as const;
+export const reminders = { channelName: 'Lembretes de treino' } as const;
