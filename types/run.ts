@@ -4,6 +4,12 @@ import { segmentKindSchema, workoutTypeSchema } from './plan';
 import { calendarDateSchema, idSchema, instantSchema } from './primitives';
 import { bodyAreaSchema } from './profile';
 
+export const MAX_SPLIT_COUNT = 500;
+export const MAX_LAP_COUNT = 500;
+export const MAX_SEGMENT_RESULT_COUNT = 200;
+export const MAX_RPE = 10;
+export const MAX_FATIGUE = 5;
+
 const effortSchema = z.object({
   distanceM: z.number().nonnegative(),
   durationS: z.number().nonnegative(),
@@ -48,29 +54,35 @@ export const runSchema = z.object({
   avgPaceSecPerKm: z.int().nonnegative(),
   calories: z.int().nonnegative(),
   avgCadenceSpm: z.int().positive().nullable(),
-  rpe: z.int().min(1).max(10).nullable(),
-  fatigue: z.int().min(1).max(5).nullable(),
+  rpe: z.int().min(1).max(MAX_RPE).nullable(),
+  fatigue: z.int().min(1).max(MAX_FATIGUE).nullable(),
   painAreas: z.array(bodyAreaSchema).max(bodyAreaSchema.options.length),
   source: z.enum(['gps', 'manual', 'health']),
   isTreadmill: z.boolean(),
-  splits: z.array(splitSchema).max(500),
-  laps: z.array(lapSchema).max(500),
-  segmentResults: z.array(segmentResultSchema).max(200),
+  splits: z.array(splitSchema).max(MAX_SPLIT_COUNT),
+  laps: z.array(lapSchema).max(MAX_LAP_COUNT),
+  segmentResults: z.array(segmentResultSchema).max(MAX_SEGMENT_RESULT_COUNT),
   /** The fastest time over each record distance that the run covers. */
   bestEffortsS: z.partialRecord(recordDistanceSchema, z.int().positive()),
-  /** A coordinate-free outline for list rows. Null when the run has no route. */
+  /** SVG path data: a coordinate-free outline for list rows. Null when the run has no route. */
   routeThumbnail: z.string().max(400).nullable(),
 });
 export type Run = z.infer<typeof runSchema>;
 
+/** How the run felt. Every part is optional. */
+export type RunRating = Pick<Run, 'rpe' | 'fatigue' | 'painAreas'>;
+
 /** Derived from the stored record, not a field of the run. */
 export type RunSyncState = 'local' | 'synced' | 'conflict';
 
-/** An accepted position, with the run's totals at that moment. */
-export interface RoutePoint {
-  timestampMs: number;
+export interface Coordinate {
   lat: number;
   lng: number;
+}
+
+/** An accepted position, with the run's totals at that moment. */
+export interface RoutePoint extends Coordinate {
+  timestampMs: number;
   altitudeM: number | null;
   distanceM: number;
   movingTimeS: number;
