@@ -3,6 +3,9 @@ import type { CalendarDate, Instant } from '@/types/primitives';
 export const DAYS_PER_WEEK = 7;
 export const MS_PER_DAY = 86_400_000;
 
+/** 0 is Sunday. */
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0] as const;
+
 // Calendar arithmetic runs in UTC, where every day has 24 hours.
 function parseUtcMs(date: CalendarDate): number {
   return Date.parse(`${date}T00:00:00Z`);

@@ -1,0 +1,1 @@
+export { QuizLayout as default } from '@/screens/layouts/QuizLayout';

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { CheckboxRow } from '@/components/CheckboxRow';
+import { ChoiceChip } from '@/components/ChoiceChip';
+import { FieldError } from '@/components/FieldError';
+import { Row } from '@/components/Row';
+import { TextField } from '@/components/TextField';
+import { spacing } from '@/constants/theme';
+import { useProfile } from '@/hooks/use-records';
+import { needsGuardianConsent } from '@/lib/domain/quiz/answers';
+import { PROFILE_LIMITS, sexSchema } from '@/types/profile';
+
+import type { StepProps } from './step-props';
+
+const MEASUREMENT_FIELDS = [
+  { field: 'age', textKey: 'age', error: 'ageInvalid', inputMode: 'numeric' },
+  { field: 'weightKg', textKey: 'weight', error: 'weightInvalid', inputMode: 'decimal' },
+  { field: 'heightCm', textKey: 'height', error: 'heightInvalid', inputMode: 'decimal' },
+] as const;
+
+function ConsentFields({ answers, getErrorMessage, onChange }: StepProps): ReactElement | null {
+  const { t } = useTranslation();
+  // A runner with a profile has consented already, and withdraws in the privacy settings.
+  const needsHealthConsent = useProfile() === undefined;
+  if (!needsHealthConsent && !needsGuardianConsent(answers)) return null;
+  return (
+    <Card shape="row" style={styles.consent}>
+      {needsHealthConsent && (
+        <CheckboxRow
+          label={t('quiz.body.healthConsent')}
+          isChecked={answers.hasHealthConsent}
+          onChange={(hasHealthConsent) => onChange({ hasHealthConsent })}
+        />
+      )}
+      <FieldError message={getErrorMessage('healthConsentMissing')} />
+      {needsGuardianConsent(answers) && (
+        <CheckboxRow
+          label={t('quiz.body.guardianConsent')}
+          isChecked={answers.hasGuardianConsent}
+          onChange={(hasGuardianConsent) => onChange({ hasGuardianConsent })}
+        />
+      )}
+      <FieldError message={getErrorMessage('guardianConsentMissing')} />
+      <Button
+        variant="ghost"
+        label={t('quiz.body.privacyLink')}
+        onPress={() => router.navigate('/legal/privacy')}
+      />
+    </Card>
+  );
+}
+
+export function BodyStep(props: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const { answers, getErrorMessage, onChange } = props;
+  return (
+    <>
+      <TextField
+        label={t('quiz.body.name')}
+        autoCapitalize="words"
+        autoComplete="given-name"
+        maxLength={PROFILE_LIMITS.displayNameLength}
+        value={answers.displayName}
+        error={getErrorMessage('nameMissing')}
+        onChangeText={(displayName) => onChange({ displayName })}
+      />
+      <Row gap={spacing.sm} isWrapping style={styles.measurements}>
+        {MEASUREMENT_FIELDS.map(({ field, textKey, error, inputMode }) => (
+          <TextField
+            key={field}
+            label={t(`quiz.body.${textKey}`)}
+            unit={t(`quiz.body.${textKey}Unit`)}
+            inputMode={inputMode}
+            maxLength={10}
+            value={answers[field]}
+            error={getErrorMessage(error)}
+            style={styles.measurement}
+            onChangeText={(text) => onChange({ [field]: text })}
+          />
+        ))}
+      </Row>
+      <AppText variant="label">{t('quiz.body.sex')}</AppText>
+      <Row gap={spacing.sm} isWrapping>
+        {sexSchema.options.map((sex) => (
+          <ChoiceChip
+            key={sex}
+            label={t(`quiz.body.sexes.${sex}`)}
+            isSelected={answers.sex === sex}
+            style={styles.sex}
+            onPress={() => onChange({ sex: answers.sex === sex ? null : sex })}
+          />
+        ))}
+      </Row>
+      <ConsentFields {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  measurements: { alignItems: 'flex-start' },
+  measurement: { flexGrow: 1, flexBasis: 100 },
+  sex: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  consent: { marginTop: spacing.sm, gap: spacing.sm, paddingBottom: spacing.xs },
+});
