@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow, SwitchRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { showSuccessToast } from '@/components/toast';
+import { colors } from '@/constants/theme';
+import { toCalendarDate } from '@/lib/domain/calendar';
+import { formatDate } from '@/lib/domain/format-date';
+import { withdrawHealthConsent } from '@/lib/stores/profile-actions';
+import { useRecordStore } from '@/lib/stores/record-store';
+import { recordConsent } from '@/lib/stores/settings-actions';
+import { SINGLETON_ID } from '@/types/records';
+import type { ConsentKind } from '@/types/settings';
+
+export function ConsentScreen(): ReactElement {
+  const { t } = useTranslation();
+  const consent = useRecordStore((state) => state.records.consent.get(SINGLETON_ID));
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const describeGrant = (kind: ConsentKind): string | undefined => {
+    const decision = consent?.[kind];
+    if (!decision?.isGranted) return undefined;
+    const date = formatDate(toCalendarDate(Date.parse(decision.decidedAt)), 'full');
+    return t('profile.privacy.grantedOn', { date });
+  };
+
+  const handleWithdraw = async (): Promise<void> => {
+    await withdrawHealthConsent();
+    setIsConfirming(false);
+    showSuccessToast(t('profile.privacy.withdrawn'));
+    router.dismissTo('/');
+  };
+
+  return (
+    <Screen header={<ScreenHeader title={t('profile.privacy.title')} />}>
+      <AppText color={colors.textSecondary}>{t('profile.privacy.intro')}</AppText>
+      <ListGroup title={t('profile.privacy.aiTitle')}>
+        <SwitchRow
+          icon={Sparkles}
+          title={t('profile.privacy.ai')}
+          description={t('profile.privacy.aiDescription')}
+          isOn={consent?.ai?.isGranted ?? false}
+          onChange={(isGranted) => recordConsent('ai', isGranted)}
+        />
+      </ListGroup>
+      <ListGroup title={t('profile.privacy.healthTitle')}>
+        <ListRow
+          icon={HeartPulse}
+          title={t('profile.privacy.health')}
+          description={describeGrant('healthData')}
+        />
+        {consent?.guardian?.isGranted && (
+          <ListRow
+            icon={Users}
+            title={t('profile.privacy.guardian')}
+            description={describeGrant('guardian')}
+          />
+        )}
+      </ListGroup>
+      <Button
+        variant="danger"
+        label={t('profile.privacy.withdraw')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        isDestructive
+        title={t('profile.privacy.withdrawTitle')}
+        message={t('profile.privacy.withdrawMessage')}
+        confirmLabel={t('profile.privacy.withdrawConfirm')}
+        onConfirm={handleWithdraw}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}
