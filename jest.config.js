@@ -45,6 +45,10 @@ module.exports = {
     ]),
     createPhoneProject('ios'),
     createPhoneProject('android'),
-    createNodeProject('emulator', ['<rootDir>/tests/emulator/**/*.test.ts']),
+    {
+      ...createNodeProject('emulator', ['<rootDir>/tests/emulator/**/*.test.ts']),
+      globalSetup: '<rootDir>/tests/support/start-test-stack.ts',
+      globalTeardown: '<rootDir>/tests/support/stop-test-stack.ts',
+    },
   ],
 };

@@ -1,0 +1,78 @@
+import { act } from '@testing-library/react-native';
+
+import { createFakeAuthService, FAKE_AUTH_USER } from '@/dev/auth.fake';
+import { createFakeDeviceServices } from '@/dev/fake-services';
+import { createFakeFunctionsService } from '@/dev/functions.fake';
+import { createMemoryKeyValueStorage } from '@/dev/key-value-storage.fake';
+import { useDevSettings } from '@/dev/settings';
+import { setServices } from '@/lib/services/services';
+import { startDeviceMonitoring } from '@/lib/stores/device-store';
+import { openRecords, saveSyncPosition, updateEnvelopes } from '@/lib/stores/record-store';
+import { RECORD_FORMAT_VERSION } from '@/types/records';
+
+import { DEFAULT_NOW } from './constants';
+import { toRecordChanges } from './record-changes';
+import { USER_ID } from './records';
+import { sqlJsDatabase } from './sql-database';
+
+const cleanups = [];
+
+afterEach(async () => {
+  for (const cleanUp of cleanups.splice(0)) await cleanUp();
+});
+
+/** Runs `cleanUp` after the current test. */
+export function registerCleanup(cleanUp) {
+  cleanups.push(cleanUp);
+}
+
+export function createTestServices(overrides = {}) {
+  const storage = { database: sqlJsDatabase, keyValueStorage: createMemoryKeyValueStorage() };
+  return {
+    ...createFakeDeviceServices(storage),
+    auth: createFakeAuthService(),
+    functions: createFakeFunctionsService(),
+    ...overrides,
+  };
+}
+
+/** Installs the fakes and Jest's fake timers. The clock moves only when the timers do. */
+export function setUpServices({ now = DEFAULT_NOW, settings = {}, services: overrides } = {}) {
+  jest.useFakeTimers({ now: new Date(now) });
+  useDevSettings.setState(settings);
+  const services = createTestServices(overrides);
+  setServices(services);
+  return services;
+}
+
+/** Opens `USER_ID`'s account on a phone that has already synced `records`. */
+export async function loadTestAccount({ records = {}, settings = {}, services, now } = {}) {
+  const testServices = setUpServices({
+    now,
+    settings: { ...settings, isStorageFull: false },
+    services: { auth: createFakeAuthService(FAKE_AUTH_USER), ...services },
+  });
+  const envelopes = toRecordChanges(records, USER_ID).map((change, index) => ({
+    ...change,
+    formatVersion: RECORD_FORMAT_VERSION,
+    state: 'synced',
+    cursor: index + 1,
+    editedAtMs: Date.now(),
+  }));
+  await openRecords(USER_ID);
+  await updateEnvelopes(USER_ID, () => envelopes);
+  await saveSyncPosition(USER_ID, { epoch: 'epoch-1', cursor: envelopes.length, isRestored: true });
+  return testServices;
+}
+
+/** For testing stores without UI. Neither sync nor the account's background tasks are started. */
+export async function openTestAccount(options = {}) {
+  const services = await loadTestAccount(options);
+  useDevSettings.setState(options.settings ?? {});
+  registerCleanup(startDeviceMonitoring());
+  return services;
+}
+
+export function setDevSettings(settings) {
+  act(() => useDevSettings.setState(settings));
+}
