@@ -1,1 +1,62 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  title: 'Progresso',
+  teaser: {
+    title: 'Veja o quanto você evoluiu',
+    message: 'Compare seu ritmo, seu volume e sua cadência semana após semana.',
+    action: 'Conhecer o Premium',
+  },
+  pace: {
+    title: 'Ritmo',
+    titles: {
+      easy: 'Ritmo nas rodagens',
+      long: 'Ritmo nos longões',
+      intervals: 'Ritmo nos tiros',
+      fartlek: 'Ritmo forte no fartlek',
+      race: 'Ritmo nas provas',
+      free: 'Ritmo nas corridas livres',
+    },
+    categories: {
+      easy: 'Rodagens',
+      long: 'Longões',
+      intervals: 'Tiros',
+      fartlek: 'Fartlek',
+      race: 'Provas',
+      free: 'Corridas livres',
+    },
+    current_one: 'Últimos 7 dias',
+    current_other: 'Últimas {{count}} semanas',
+    previous_one: '7 dias anteriores',
+    previous_other: '{{count}} semanas anteriores',
+    faster: '{{seconds}} s mais rápido',
+    slower: '{{seconds}} s mais lento',
+    unchanged: 'Mesmo ritmo',
+    hidden: '•:••',
+    change: '{{baseline}} → {{current}}',
+    startingPoint:
+      'Este é o seu ponto de partida. Repita o tipo de treino na próxima semana para ver a comparação.',
+    empty: 'Corra ao menos 1,5 km com GPS para registrar o seu ponto de partida.',
+    emptyAction: 'Ver o treino de hoje',
+  },
+  volume: {
+    title: 'Volume semanal',
+    planLegend: 'km feitos e previstos',
+    calendarLegend: 'km nas últimas 8 semanas',
+    planWeek: 'Semana {{week}}: {{done}} de {{planned}} km',
+    calendarWeek: 'Semana de {{date}}: {{done}} km',
+    empty: 'Seus quilômetros aparecem aqui a cada corrida.',
+  },
+  cadence: {
+    unit: 'passos/min',
+    singleRun: 'A tendência aparece depois da próxima corrida.',
+    description: 'Cadência de {{first}} para {{last}} passos por minuto',
+    empty:
+      'Cadência é o número de passos por minuto. Ela é medida a partir da sua próxima corrida.',
+  },
+  adherence: {
+    title: 'Constância no plano',
+    done: 'Feitos',
+    skipped: 'Pulados',
+    missed: 'Perdidos',
+    empty: 'A contagem começa no primeiro treino do plano.',
+  },
+} as const;

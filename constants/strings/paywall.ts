@@ -1,1 +1,70 @@
-export const paywall = {} as const;
+export const paywall = {
+  title: 'Um plano que se ajusta a você',
+  restore: 'Restaurar compras',
+  benefits: {
+    adaptation: {
+      title: 'Treino adaptativo',
+      description: 'A intensidade acompanha o seu cansaço',
+    },
+    cadence: { title: 'Cadência ao vivo', description: 'Um aviso quando a passada pesa' },
+    dashboard: { title: 'Painel de progresso', description: 'Compare suas últimas semanas' },
+    support: { title: 'Suporte prioritário', description: 'E 100 mensagens por dia no chat' },
+  },
+  products: {
+    annual: {
+      name: 'Anual',
+      fullName: 'Premium anual',
+      period: '/ano',
+      recurringPrice: '{{price}} por ano',
+    },
+    monthly: {
+      name: 'Mensal',
+      fullName: 'Premium mensal',
+      period: '/mês',
+      recurringPrice: '{{price}} por mês',
+    },
+  },
+  billedMonthly: 'Cobrado todo mês',
+  saving: 'Economize {{percent}}%',
+  guarantee: 'Garantia de evolução em 4 semanas.',
+  guaranteeRules: 'Regras',
+  startTrial: 'Começar {{dayCount}} dias grátis',
+  subscribe: 'Assinar o Premium',
+  trialTerms: 'Depois, {{price}}, com renovação automática. Cancele quando quiser.',
+  paidTerms: '{{price}}, com renovação automática. Cancele quando quiser.',
+  trialUsed: 'Você já usou o teste grátis.',
+  links: { terms: 'Termos', privacy: 'Privacidade', manage: 'Gerenciar' },
+  loadingPrices: 'Buscando os preços na loja',
+  offline: 'Sem conexão. Os preços aparecem assim que ela voltar.',
+  outcomes: {
+    storeUnavailable: 'A loja não respondeu. Tente de novo em instantes.',
+    cancelled: 'Compra cancelada. Nada foi cobrado.',
+    refused: 'A loja recusou o pagamento. Confira a forma de pagamento e tente de novo.',
+    pending: 'Pagamento em análise. O Premium é liberado assim que a loja aprovar.',
+    unconfirmed:
+      'Sua compra está guardada na loja, mas ainda não conseguimos confirmá-la. Vamos tentar de novo, sem nova cobrança.',
+    trialUsed:
+      'Esta conta já usou o teste grátis. O Premium começa quando a loja fizer a primeira cobrança.',
+    otherAccount: 'Esta assinatura é de outra conta do Passada. Entre nela para usar o Premium.',
+    inactive: 'Esta assinatura já terminou. Assine de novo para voltar ao Premium.',
+    unknown: 'A loja não reconheceu esta compra. Se houve cobrança, fale com o suporte no Perfil.',
+    noPurchase: 'Não encontramos uma assinatura ativa nesta conta da loja.',
+  },
+  confirmPurchase: 'Confirmar compra',
+  success: { title: 'Premium liberado' },
+  status: {
+    trialRenews: 'Teste grátis até {{date}}. Depois, a assinatura é renovada automaticamente.',
+    renews: 'Renova em {{date}}.',
+    ends: 'Renovação cancelada. Seu acesso vai até {{date}}.',
+    awaitingRenewal: 'Aguardando a loja confirmar a renovação.',
+  },
+  section: {
+    title: 'Assinatura e ajuda',
+    trialName: 'Premium em teste',
+    upsellTitle: 'Conheça o Premium',
+    upsellMessage: 'Treino adaptativo, cadência ao vivo e painel de progresso.',
+    expiredTitle: 'Volte ao Premium',
+    expiredMessage: 'Sua assinatura terminou. Seus treinos e corridas continuam aqui.',
+    manage: 'Gerenciar ou cancelar',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { GuaranteeScreen as default } from '@/screens/GuaranteeScreen';

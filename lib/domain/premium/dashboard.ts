@@ -1,0 +1,156 @@
+import { addDays, DAYS_PER_WEEK, getWeekStart } from '@/lib/domain/calendar';
+import { sumBy } from '@/lib/domain/math';
+import { getPlanEndDate } from '@/lib/domain/plan/schedule';
+import { getVolumeM } from '@/lib/domain/plan/weeks';
+import type { WorkoutProgress } from '@/lib/domain/plan/workout-status';
+import { getPersonalRecords, type PersonalRecord } from '@/lib/domain/runs/personal-records';
+import { PLAN_WEEK_COUNT } from '@/types/plan';
+import type { CalendarDate } from '@/types/primitives';
+import type { Run } from '@/types/run';
+
+import {
+  type CategoryComparison,
+  type CategoryPace,
+  compareCategories,
+  getCategoryPaces,
+} from './pace-comparison';
+
+/** Longest first. The shorter windows serve a runner with a short history. */
+const PACE_WINDOW_WEEK_COUNTS = [4, 2, 1];
+const HISTORY_WEEK_COUNT = 8;
+const MAX_CADENCE_POINT_COUNT = 8;
+
+export type PaceTrend =
+  | {
+      kind: 'comparison';
+      weekCount: number;
+      headline: CategoryComparison;
+      others: CategoryComparison[];
+    }
+  | { kind: 'current'; paces: CategoryPace[] };
+
+export interface WeekVolume {
+  startDate: CalendarDate;
+  doneM: number;
+  plannedM: number;
+  isCurrent: boolean;
+}
+
+export interface CadencePoint {
+  date: CalendarDate;
+  cadenceSpm: number;
+}
+
+export interface Adherence {
+  doneCount: number;
+  missedCount: number;
+  skippedCount: number;
+}
+
+export interface DashboardInput {
+  runs: readonly Run[];
+  today: CalendarDate;
+  /** Of the active plan. */
+  planStartDate: CalendarDate | undefined;
+  workoutProgress: readonly WorkoutProgress[];
+}
+
+export interface Dashboard {
+  paceTrend: PaceTrend;
+  /** The plan's weeks until it ends; otherwise the last eight calendar weeks. */
+  volume: { isPlanWeeks: boolean; weeks: WeekVolume[] };
+  /** Oldest first. */
+  cadence: CadencePoint[];
+  adherence: Adherence;
+  personalRecords: PersonalRecord[];
+}
+
+function selectWeeks(runs: readonly Run[], startDate: CalendarDate, weekCount = 1): Run[] {
+  const endDate = addDays(startDate, weekCount * DAYS_PER_WEEK);
+  return runs.filter(({ date }) => date >= startDate && date < endDate);
+}
+
+/** The first date of the `weekCount` weeks that end on `today`. */
+function getWindowStart(today: CalendarDate, weekCount: number): CalendarDate {
+  return addDays(today, 1 - weekCount * DAYS_PER_WEEK);
+}
+
+function listWeekStarts(firstDate: CalendarDate, weekCount: number): CalendarDate[] {
+  return Array.from({ length: weekCount }, (_, index) => addDays(firstDate, index * DAYS_PER_WEEK));
+}
+
+function getPaceTrend(recentRuns: readonly Run[], today: CalendarDate): PaceTrend {
+  for (const weekCount of PACE_WINDOW_WEEK_COUNTS) {
+    const [headline, ...others] = compareCategories(
+      selectWeeks(recentRuns, getWindowStart(today, 2 * weekCount), weekCount),
+      selectWeeks(recentRuns, getWindowStart(today, weekCount), weekCount),
+    );
+    if (headline) return { kind: 'comparison', weekCount, headline, others };
+  }
+  return { kind: 'current', paces: getCategoryPaces(recentRuns) };
+}
+
+function getVolume(input: DashboardInput): Dashboard['volume'] {
+  const { runs, today, planStartDate, workoutProgress } = input;
+  const isPlanWeeks = planStartDate !== undefined && today <= getPlanEndDate(planStartDate);
+  const firstDate = isPlanWeeks
+    ? planStartDate
+    : addDays(getWeekStart(today), (1 - PLAN_WEEK_COUNT) * DAYS_PER_WEEK);
+  const workouts = workoutProgress.map(({ workout }) => workout);
+  const weeks = listWeekStarts(firstDate, PLAN_WEEK_COUNT).map((startDate) => {
+    const endDate = addDays(startDate, DAYS_PER_WEEK);
+    const isInWeek = (date: CalendarDate): boolean => date >= startDate && date < endDate;
+    return {
+      startDate,
+      doneM: sumBy(selectWeeks(runs, startDate), ({ distanceM }) => distanceM),
+      plannedM: getVolumeM(workouts.filter(({ date }) => isInWeek(date))),
+      isCurrent: isInWeek(today),
+    };
+  });
+  return { isPlanWeeks, weeks };
+}
+
+function averageCadence(runs: readonly Run[]): number {
+  const weightedSum = sumBy(runs, (run) => (run.avgCadenceSpm ?? 0) * run.movingTimeS);
+  return Math.round(weightedSum / sumBy(runs, (run) => run.movingTimeS));
+}
+
+/** One point per run while there are few runs, then one per week, dated by its last run. */
+function getCadenceTrend(recentRuns: readonly Run[], today: CalendarDate): CadencePoint[] {
+  const runs = recentRuns
+    .filter((run) => run.avgCadenceSpm !== null && run.movingTimeS > 0)
+    .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
+  const groups =
+    runs.length <= MAX_CADENCE_POINT_COUNT
+      ? runs.map((run) => [run])
+      : listWeekStarts(getWindowStart(today, HISTORY_WEEK_COUNT), HISTORY_WEEK_COUNT).map(
+          (startDate) => selectWeeks(runs, startDate),
+        );
+  return groups.flatMap((group) => {
+    const lastRun = group.at(-1);
+    return lastRun ? [{ date: lastRun.date, cadenceSpm: averageCadence(group) }] : [];
+  });
+}
+
+function getAdherence(workoutProgress: readonly WorkoutProgress[]): Adherence {
+  const countStatus = (status: WorkoutProgress['status']): number =>
+    workoutProgress.filter((item) => item.status === status && item.workout.type !== 'rest').length;
+  return {
+    doneCount: countStatus('done'),
+    missedCount: countStatus('missed'),
+    skippedCount: countStatus('skipped'),
+  };
+}
+
+export function computeDashboard(input: DashboardInput): Dashboard {
+  const { runs, today, workoutProgress } = input;
+  const historyStart = getWindowStart(today, HISTORY_WEEK_COUNT);
+  const recentRuns = selectWeeks(runs, historyStart, HISTORY_WEEK_COUNT);
+  return {
+    paceTrend: getPaceTrend(recentRuns, today),
+    volume: getVolume(input),
+    cadence: getCadenceTrend(recentRuns, today),
+    adherence: getAdherence(workoutProgress),
+    personalRecords: getPersonalRecords(runs),
+  };
+}

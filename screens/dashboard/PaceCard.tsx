@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Stat';
+import { colors } from '@/constants/theme';
+import { formatPace } from '@/lib/domain/format';
+import type { PaceTrend } from '@/lib/domain/premium/dashboard';
+import type { CategoryPace } from '@/lib/domain/premium/pace-comparison';
+import {
+  CategoryComparisonRow,
+  CategoryRow,
+  LabeledBar,
+  PaceComparison,
+} from '@/screens/premium/PaceComparison';
+
+function PaceCardFrame({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Card accentColor={colors.accent}>
+      <AppText role="heading" variant="label">
+        {title}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+function StartingPaceCard({ paces }: { paces: readonly CategoryPace[] }): ReactElement {
+  const { t } = useTranslation();
+  const [headline, ...others] = paces;
+  const unit = t('common.units.pace');
+  if (!headline) {
+    return (
+      <PaceCardFrame title={t('dashboard.pace.title')}>
+        <Figure
+          variant="largeFigure"
+          value={formatPace(null)}
+          unit={unit}
+          color={colors.textTertiary}
+        />
+        <AppText color={colors.textSecondary}>{t('dashboard.pace.empty')}</AppText>
+        <Button
+          label={t('dashboard.pace.emptyAction')}
+          isCompact
+          onPress={() => router.navigate('/')}
+        />
+      </PaceCardFrame>
+    );
+  }
+  return (
+    <PaceCardFrame title={t(`dashboard.pace.titles.${headline.category}`)}>
+      <Figure variant="largeFigure" value={formatPace(headline.paceSecPerKm)} unit={unit} />
+      <AppText variant="caption">{t('dashboard.pace.startingPoint')}</AppText>
+      {others.map(({ category, paceSecPerKm }) => (
+        <CategoryRow key={category} category={category}>
+          <Figure variant="bodyStrong" value={formatPace(paceSecPerKm)} unit={unit} />
+        </CategoryRow>
+      ))}
+    </PaceCardFrame>
+  );
+}
+
+export function PaceCard({ trend }: { trend: PaceTrend }): ReactElement {
+  const { t } = useTranslation();
+  if (trend.kind === 'current') return <StartingPaceCard paces={trend.paces} />;
+  const { headline, others, weekCount } = trend;
+  return (
+    <PaceCardFrame title={t(`dashboard.pace.titles.${headline.category}`)}>
+      <PaceComparison
+        baselinePace={headline.baselinePace}
+        currentPace={headline.currentPace}
+        baselineLabel={t('dashboard.pace.previous', { count: weekCount })}
+        currentLabel={t('dashboard.pace.current', { count: weekCount })}
+      />
+      {others.map((comparison) => (
+        <CategoryComparisonRow key={comparison.category} comparison={comparison} />
+      ))}
+    </PaceCardFrame>
+  );
+}
+
+/** The card's layout with its figures masked, for the teaser. */
+export function LockedPaceCard(): ReactElement {
+  const { t } = useTranslation();
+  const value = t('dashboard.pace.hidden');
+  return (
+    <PaceCardFrame title={t('dashboard.pace.titles.easy')}>
+      <Figure variant="largeFigure" value={value} unit={t('common.units.pace')} />
+      <LabeledBar label={t('dashboard.pace.current', { count: 4 })} value={value} progress={1} />
+      <LabeledBar
+        label={t('dashboard.pace.previous', { count: 4 })}
+        value={value}
+        progress={1}
+        color={colors.muted}
+      />
+    </PaceCardFrame>
+  );
+}

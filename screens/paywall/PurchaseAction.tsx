@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { navigateBack } from '@/components/navigation';
+import { useEntitlement } from '@/hooks/use-entitlement';
+import type { StoreProduct } from '@/lib/services/billing';
+import type { PurchaseOutcome } from '@/lib/stores/purchase-actions';
+
+interface PurchaseActionProps {
+  storeProduct: StoreProduct;
+  outcome: PurchaseOutcome | null;
+  isBusy: boolean;
+  onPurchase: () => Promise<void>;
+  onRestore: () => Promise<void>;
+}
+
+/** The main button with its terms. It offers no second purchase while one awaits an answer. */
+export function PurchaseAction({
+  storeProduct: { product, displayPrice, trialDayCount },
+  outcome,
+  isBusy,
+  onPurchase,
+  onRestore,
+}: PurchaseActionProps): ReactElement {
+  const { t } = useTranslation();
+  const isTrialUsed = useEntitlement()?.trialUsed ?? false;
+
+  if (outcome === 'pending' || outcome === 'trialUsed') {
+    return <Button label={t('common.back')} variant="secondary" onPress={navigateBack} />;
+  }
+  if (outcome === 'unconfirmed') {
+    return <Button label={t('paywall.confirmPurchase')} onPress={onRestore} />;
+  }
+
+  const hasTrial = trialDayCount !== null && !isTrialUsed;
+  const price = t(`paywall.products.${product}.recurringPrice`, { price: displayPrice });
+  return (
+    <>
+      <Button
+        label={
+          hasTrial ? t('paywall.startTrial', { dayCount: trialDayCount }) : t('paywall.subscribe')
+        }
+        isLoading={isBusy}
+        onPress={onPurchase}
+      />
+      <AppText variant="caption" align="center">
+        {isTrialUsed && `${t('paywall.trialUsed')} `}
+        {t(hasTrial ? 'paywall.trialTerms' : 'paywall.paidTerms', { price })}
+      </AppText>
+    </>
+  );
+}
