@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema, idSchema, instantSchema } from './primitives';
-import { goalSchema } from './profile';
+import { goalSchema, trainingProfileSchema } from './profile';
 
 export const PLAN_WEEK_COUNT = 8;
 
@@ -10,6 +10,50 @@ export type Phase = z.infer<typeof phaseSchema>;
 
 export const readinessSchema = z.enum(['ready', 'runWalk', 'notReady']);
 export type Readiness = z.infer<typeof readinessSchema>;
+
+export const paceZoneSchema = z.enum(['threshold', 'interval']);
+export type PaceZone = z.infer<typeof paceZoneSchema>;
+
+export const workIntervalSchema = z.enum([
+  '200m',
+  '400m',
+  '800m',
+  '1000m',
+  '30s',
+  '60s',
+  '120s',
+  '180s',
+  '300s',
+]);
+export type WorkInterval = z.infer<typeof workIntervalSchema>;
+
+const hardWorkoutOutlineSchema = z.object({
+  type: z.enum(['intervals', 'fartlek']),
+  paceZone: paceZoneSchema,
+  repeatCount: z.int().min(3).max(12),
+  workInterval: workIntervalSchema,
+  recoveryS: z.literal([60, 90, 120, 180]),
+});
+export type HardWorkoutOutline = z.infer<typeof hardWorkoutOutlineSchema>;
+
+const weekOutlineSchema = z.object({
+  phase: phaseSchema,
+  /** Over the previous week. */
+  volumeGrowthPercent: z.int().min(0).max(10),
+  /** Over the longest run of the previous 4 weeks. */
+  longRunGrowthPercent: z.int().min(0).max(10),
+  /** Relative sizes, applied cyclically to the week's easy runs. */
+  easyRunSizes: z.array(z.int().min(1).max(3)).max(5),
+  hardWorkouts: z.array(hardWorkoutOutlineSchema).max(2),
+});
+export type WeekOutline = z.infer<typeof weekOutlineSchema>;
+
+/** What the model or the template chooses. Dates, distances and paces are derived from it. */
+export const planOutlineSchema = z.object({
+  methodNotes: z.string().max(400),
+  weeks: z.array(weekOutlineSchema).length(PLAN_WEEK_COUNT),
+});
+export type PlanOutline = z.infer<typeof planOutlineSchema>;
 
 export const planSchema = z.object({
   id: idSchema,
@@ -24,6 +68,11 @@ export const planSchema = z.object({
   /** One phase per week. */
   phases: z.array(phaseSchema).length(PLAN_WEEK_COUNT),
   readiness: readinessSchema,
+  /** The finish time range of the goal race; null when there is no basis for one. */
+  prediction: z.object({ minS: z.int().positive(), maxS: z.int().positive() }).nullable(),
+  /** The answers and the outline that the plan was built from. They rebuild an outdated draft. */
+  profile: trainingProfileSchema,
+  outline: planOutlineSchema,
   createdAt: instantSchema,
   acceptedAt: instantSchema.nullable(),
 });
@@ -65,8 +114,14 @@ export const workoutSchema = z.object({
   skipReason: z.string().max(200).nullable(),
   isRace: z.boolean(),
   /** The zone of the `run` segments in a hard workout. */
-  paceZone: z.enum(['threshold', 'interval']).nullable(),
+  paceZone: paceZoneSchema.nullable(),
 });
 export type Workout = z.infer<typeof workoutSchema>;
 
 export type WorkoutStatus = Workout['status'] | 'done' | 'missed';
+
+export const planWithWorkoutsSchema = z.object({
+  plan: planSchema,
+  workouts: z.array(workoutSchema),
+});
+export type PlanWithWorkouts = z.infer<typeof planWithWorkoutsSchema>;

@@ -19,3 +19,12 @@ export function getPlanWeekDates(startDate: CalendarDate, week: number): Calenda
     addDays(startDate, (week - 1) * DAYS_PER_WEEK + dayIndex),
   );
 }
+
+/** Today, or 55 days before the race. With a race that is too close, it is before today. */
+export function getPlanStartDate(raceDate: CalendarDate | null, today: CalendarDate): CalendarDate {
+  return raceDate === null ? today : addDays(raceDate, -PLAN_SPAN_DAYS);
+}
+
+export function isRaceDateTooClose(raceDate: CalendarDate | null, today: CalendarDate): boolean {
+  return getPlanStartDate(raceDate, today) < today;
+}
