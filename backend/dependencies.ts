@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { AppleTokenRevoker } from './services/apple-token-revoker';
 import type { Mailer } from './services/mailer';
 import type { ModelClient } from './services/model-client';
 import type { PurchaseVerifier } from './services/purchase-verifier';
@@ -12,6 +13,7 @@ export interface Dependencies {
   getNowMs: () => number;
   /** Returns the six-digit sign-in code to send to `email`. */
   createSignInCode: (email: string) => string;
+  appleTokenRevoker: AppleTokenRevoker;
   mailer: Mailer;
   model: ModelClient;
   purchaseVerifier: PurchaseVerifier;

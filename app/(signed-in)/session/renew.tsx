@@ -1,0 +1,1 @@
+export { SessionRenewalScreen as default } from '@/screens/SessionRenewalScreen';

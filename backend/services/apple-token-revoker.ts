@@ -1,0 +1,4 @@
+export interface AppleTokenRevoker {
+  /** Ends the app's Sign in with Apple authorization, given a fresh authorization code. */
+  revokeToken: (authorizationCode: string) => Promise<void>;
+}

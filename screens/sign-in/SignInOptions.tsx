@@ -1,0 +1,71 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Mail from 'lucide-react-native/icons/mail';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { colors, spacing } from '@/constants/theme';
+import { getServices } from '@/lib/services/services';
+import type { SocialProvider } from '@/lib/services/social-sign-in';
+import { useDeviceStore } from '@/lib/stores/device-store';
+import { signInWithProvider } from '@/lib/stores/sign-in-store';
+
+import { describeSignInError } from './describe-sign-in-error';
+import { OfflineNotice } from './OfflineNotice';
+
+type SignInMethod = 'email' | SocialProvider;
+
+interface SignInOptionsProps {
+  onChooseEmail: () => void | Promise<void>;
+  /** Called after a sign-in with Google or Apple. */
+  onSignedIn?: () => void;
+}
+
+export function SignInOptions({ onChooseEmail, onSignedIn }: SignInOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useDeviceStore((state) => state.isOnline);
+  const [activeMethod, setActiveMethod] = useState<SignInMethod | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function startSignIn(method: SignInMethod): Promise<void> {
+    if (activeMethod !== null) return;
+    setActiveMethod(method);
+    setErrorMessage(null);
+    try {
+      if (method === 'email') await onChooseEmail();
+      else if (await signInWithProvider(method)) onSignedIn?.();
+    } catch (error) {
+      setErrorMessage(describeSignInError(error));
+    } finally {
+      setActiveMethod(null);
+    }
+  }
+
+  return (
+    <View style={styles.options}>
+      <OfflineNotice />
+      {isOnline && errorMessage !== null && (
+        <Banner icon={CircleAlert} color={colors.error} message={errorMessage} />
+      )}
+      <Button
+        label={t('account.welcome.email')}
+        icon={Mail}
+        isDisabled={!isOnline}
+        onPress={() => startSignIn('email')}
+      />
+      {getServices().socialSignIn.providers.map((provider) => (
+        <Button
+          key={provider}
+          label={t(`account.welcome.${provider}`)}
+          variant={provider === 'apple' ? 'light' : 'secondary'}
+          isDisabled={!isOnline}
+          onPress={() => startSignIn(provider)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ options: { gap: spacing.md } });
