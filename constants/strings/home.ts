@@ -1,1 +1,67 @@
-export const home = {} as const;
+export const home = {
+  greetings: { morning: 'Bom dia', afternoon: 'Boa tarde', evening: 'Boa noite' },
+  greetingBeforeName: '{{greeting}},',
+  openChat: 'Conversar com o coach',
+  freeRun: 'Corrida livre',
+  history: 'Histórico',
+  week: {
+    title: 'Semana {{week}} de {{weekCount}}',
+    beforePlan: 'Antes do plano',
+    afterPlan: 'Depois do plano',
+    previous: 'Semana anterior',
+    next: 'Próxima semana',
+    backToToday: 'Voltar para hoje',
+    raceCountdown_zero: 'Hoje é o dia da prova',
+    raceCountdown_one: 'Falta 1 dia para a prova',
+    raceCountdown_other: 'Faltam {{count}} dias para a prova',
+    endCountdown_zero: 'Último dia do plano',
+    endCountdown_one: 'Falta 1 dia de plano',
+    endCountdown_other: 'Faltam {{count}} dias de plano',
+  },
+  summary: {
+    ofDistance: 'de {{distance}} km',
+    currentWeek: 'nesta semana',
+    otherWeek: 'na semana {{week}}',
+    description:
+      'Semana {{week}}: {{doneCount}} de {{workoutCount}} treinos, {{distance}} de {{plannedDistance}} km',
+  },
+  day: {
+    today: 'Hoje',
+    todayWorkout: 'Treino de hoje',
+    raceDay: 'Dia de prova',
+    start: 'Iniciar treino',
+    startRace: 'Iniciar prova',
+    openWorkout: 'Ver treino',
+    openRun: 'Ver corrida',
+    restTitle: 'Dia de descanso',
+    restMessage: 'É no descanso que o corpo absorve o treino e fica mais forte.',
+    outsidePlanTitle: 'Sem treino neste dia',
+    outsidePlanMessage: 'Esta data fica fora das 8 semanas do seu plano.',
+    nextWorkout: 'Próximo treino',
+  },
+  beforeStart: {
+    title_one: 'Seu plano começa amanhã',
+    title_other: 'Seu plano começa em {{count}} dias',
+    message: 'A semana 1 abre em {{date}}. Até lá, corra leve quando tiver vontade.',
+  },
+  noPlan: {
+    title: 'Falta só o seu plano',
+    message: 'Em poucos segundos montamos 8 semanas de treino a partir das suas respostas.',
+    action: 'Criar meu plano',
+  },
+  draft: {
+    title: 'Seu plano está pronto',
+    message: 'Confira as 8 semanas e aceite para começar a treinar.',
+    action: 'Ver o plano',
+  },
+  replacementDraft: {
+    title: 'Há um plano novo esperando',
+    message: 'O plano atual continua valendo até você aceitar o novo.',
+    action: 'Ver o plano novo',
+  },
+  finished: {
+    title: 'Você chegou ao fim do plano',
+    message: 'Veja tudo o que você correu nestas 8 semanas e escolha a próxima meta.',
+    action: 'Ver meu resultado',
+  },
+} as const;

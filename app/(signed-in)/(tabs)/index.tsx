@@ -1,0 +1,1 @@
+export { WeekCalendarScreen as default } from '@/screens/WeekCalendarScreen';

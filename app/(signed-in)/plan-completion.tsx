@@ -1,0 +1,1 @@
+export { PlanCompletionScreen as default } from '@/screens/PlanCompletionScreen';

@@ -1,0 +1,1 @@
+export { PlanPauseScreen as default } from '@/screens/PlanPauseScreen';

@@ -1,0 +1,99 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
+import { t } from '@/constants/i18n';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { countDaysBetween } from '@/lib/domain/calendar';
+import { clampValue } from '@/lib/domain/math';
+import type { PlanState } from '@/lib/domain/plan-changes/plan-state';
+import { findRace, getWeekProgress, isPlanWeek } from '@/lib/domain/plan-changes/plan-summary';
+import { getPlanEndDate, getPlanWeek } from '@/lib/domain/plan/schedule';
+import { PLAN_WEEK_COUNT } from '@/types/plan';
+
+import { describeWeek } from '../plan/plan-text';
+import type { WeekSelection } from './WeekStrip';
+
+function getWeekTitle(week: number): string {
+  if (isPlanWeek(week)) return t('home.week.title', { week, weekCount: PLAN_WEEK_COUNT });
+  return t(week < 1 ? 'home.week.beforePlan' : 'home.week.afterPlan');
+}
+
+function describeCountdown(state: PlanState): string {
+  const race = findRace(state);
+  return race?.status === 'planned'
+    ? t('home.week.raceCountdown', { count: countDaysBetween(state.today, race.workout.date) })
+    : t('home.week.endCountdown', {
+        count: countDaysBetween(state.today, getPlanEndDate(state.plan.startDate)),
+      });
+}
+
+export function WeekNavigator({ state, selectedDate, onSelectDate }: WeekSelection): ReactElement {
+  const { t } = useTranslation();
+  const { startDate } = state.plan;
+  const week = getPlanWeek(startDate, selectedDate);
+  const currentWeek = getPlanWeek(startDate, state.today);
+
+  const showWeek = (requestedWeek: number): void => {
+    const targetWeek = clampValue(requestedWeek, 1, PLAN_WEEK_COUNT);
+    const firstWorkoutDate = getWeekProgress(state, targetWeek)[0]?.workout.date ?? startDate;
+    onSelectDate(targetWeek === currentWeek ? state.today : firstWorkoutDate);
+  };
+
+  return (
+    <Row gap={0} style={styles.row}>
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading">
+          {getWeekTitle(week)}
+        </AppText>
+        {isPlanWeek(week) && (
+          <AppText variant="caption" numberOfLines={1}>
+            {week === currentWeek ? describeCountdown(state) : describeWeek(state.plan, week)}
+          </AppText>
+        )}
+      </View>
+      {week !== currentWeek && isPlanWeek(currentWeek) && (
+        <Touchable
+          aria-label={t('home.week.backToToday')}
+          onPress={() => showWeek(currentWeek)}
+          style={styles.todayButton}
+        >
+          <AppText variant="captionStrong" color={colors.accent}>
+            {t('home.day.today')}
+          </AppText>
+        </Touchable>
+      )}
+      <IconButton
+        icon={ChevronLeft}
+        label={t('home.week.previous')}
+        backgroundColor={colors.transparent}
+        isDisabled={week <= 1}
+        onPress={() => showWeek(week - 1)}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label={t('home.week.next')}
+        backgroundColor={colors.transparent}
+        isDisabled={week >= PLAN_WEEK_COUNT}
+        onPress={() => showWeek(week + 1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginRight: -spacing.sm, marginBottom: -spacing.xs },
+  text: { flex: 1 },
+  todayButton: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
