@@ -1,8 +1,8 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '@/constants/i18n';
 import { colors, radii, spacing } from '@/constants/theme';
 import { formatDuration, formatKm } from '@/lib/domain/format';
 import { formatDate } from '@/lib/domain/format-date';
@@ -18,13 +18,13 @@ import { Row } from './Row';
 import { Figure } from './Stat';
 import { Touchable } from './Touchable';
 
-export function RecordFigure({ record }: { record: PersonalRecord }): ReactElement {
-  const { t } = useTranslation();
-  return record.kind === 'longest' ? (
-    <Figure value={formatKm(record.value)} unit={t('common.units.km')} />
-  ) : (
-    <Figure value={formatDuration(record.value)} />
-  );
+export function formatRecordValue({ kind, value }: PersonalRecord): {
+  value: string;
+  unit?: string;
+} {
+  return kind === 'longest'
+    ? { value: formatKm(value), unit: t('common.units.km') }
+    : { value: formatDuration(value) };
 }
 
 interface RecordTileProps {
@@ -34,7 +34,6 @@ interface RecordTileProps {
 }
 
 function RecordTile({ kind, record, onOpenRun }: RecordTileProps): ReactElement {
-  const { t } = useTranslation();
   const label = t(`runs.records.kinds.${kind}`);
   if (!record) {
     return (
@@ -50,7 +49,7 @@ function RecordTile({ kind, record, onOpenRun }: RecordTileProps): ReactElement 
       <AppText variant="label" color={colors.accent}>
         {label}
       </AppText>
-      <RecordFigure record={record} />
+      <Figure {...formatRecordValue(record)} />
       <AppText variant="micro">
         {formatDate(record.run.date, 'dayMonth')} {record.run.date.slice(0, 4)}
       </AppText>
@@ -79,7 +78,6 @@ export function PersonalRecordsGrid({ records, onOpenRun }: PersonalRecordsProps
 }
 
 export function PersonalRecordsCard(props: PersonalRecordsProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card>
       <Row isSpread>

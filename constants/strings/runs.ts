@@ -1,16 +1,18 @@
 export const runs = {
-  kinds: {
-    free: 'Corrida livre',
+  freeRun: 'Corrida livre',
+  origins: {
+    gps: 'GPS do celular',
     treadmill: 'Esteira',
     manual: 'Registro manual',
     health: 'App de saúde',
   },
+  save: 'Salvar corrida',
+  saved: 'Corrida salva',
   syncStates: { local: 'No aparelho', synced: 'Sincronizada', conflict: 'Conflito' },
   route: {
     label: 'Mapa do percurso',
     waiting: 'O percurso aparece aqui assim que você sair.',
     empty: 'O GPS não registrou o percurso.',
-    north: 'N',
     offline: 'O mapa desta corrida está na sua conta. Conecte-se para baixar.',
     failed: 'Não deu para carregar o mapa.',
     missing: 'O mapa desta corrida não está disponível.',
@@ -71,50 +73,58 @@ export const runs = {
     partial: 'Menos da metade do treino, que segue em aberto',
     treadmillTitle: 'Quanto marcou a esteira?',
     treadmillHint: 'Copie a distância do painel para calcular ritmo e calorias.',
-    save: 'Salvar corrida',
-    saved: 'Corrida salva',
-    unrated: {
-      title: 'Sair sem avaliar?',
-      message:
-        'A corrida fica no seu histórico, mas não dá para avaliar depois. O esforço e o cansaço ajudam a ajustar os próximos treinos.',
-      noDistanceMessage:
-        'A corrida fica no seu histórico só com o tempo, sem a distância da esteira. Não dá para completar depois.',
-      noDistanceTitle: 'Sair sem a distância?',
-      confirm: 'Salvar e sair',
-      cancel: 'Continuar aqui',
+    stay: 'Continuar aqui',
+    discard: 'Descartar corrida',
+    discarded: 'Corrida descartada',
+    prompts: {
+      unrated: {
+        title: 'Salvar sem avaliar?',
+        message:
+          'A corrida fica no seu histórico, mas não dá para avaliar depois. O esforço e o cansaço ajudam a ajustar os próximos treinos.',
+        confirm: 'Salvar sem avaliar',
+      },
+      noDistance: {
+        title: 'Salvar sem a distância?',
+        message:
+          'A corrida fica no seu histórico só com o tempo, sem ritmo nem calorias. Não dá para completar depois.',
+        confirm: 'Salvar só o tempo',
+      },
+      negligible: {
+        title: 'Guardar esta corrida?',
+        message:
+          'Ela tem só {{distanceM}} m em {{duration}}. Se começou sem querer, pode descartar.',
+        confirm: 'Guardar mesmo assim',
+      },
+      storageFull: {
+        title: 'Sem espaço para salvar',
+        message:
+          'O celular está cheio. Apague alguns vídeos ou apps e tente de novo: a corrida fica esperando aqui.',
+      },
+      unexpected: {
+        title: 'A corrida ainda não foi salva',
+        message: 'Algo falhou ao salvar, mas ela continua aqui.',
+      },
     },
-    short: {
-      title: 'Guardar esta corrida?',
-      message: 'Ela tem só {{distanceM}} m em {{duration}}. Se começou sem querer, pode descartar.',
-      keep: 'Guardar mesmo assim',
-      discard: 'Descartar corrida',
-      discarded: 'Corrida descartada',
-    },
-    failure: {
-      title: 'A corrida ainda não foi salva',
-      storageFull:
-        'O celular está sem espaço. Apague alguns vídeos ou apps e volte aqui: a corrida fica esperando.',
-      unexpected: 'Algo falhou ao salvar, mas a corrida continua aqui.',
-    },
+  },
+  distancePlaceholder: '0,00',
+  entryErrors: {
+    distanceInvalid: 'Digite a distância em km, como 5,2.',
+    distanceOutOfRange: 'Use de 0,1 a 300 km.',
+    durationInvalid: 'Digite o tempo como 25:48 ou 1:05:30.',
+    durationOutOfRange: 'Use de 1 minuto a 48 horas.',
+    paceTooFast: 'Esse ritmo bate o recorde mundial. Confira a distância e o tempo.',
+    paceTooSlow: 'Isso dá mais de 30 min por km. Confira a distância e o tempo.',
   },
   manual: {
     title: 'Registrar corrida',
     date: 'Data',
     time: 'Início',
-    distancePlaceholder: '5,0',
-    durationPlaceholder: '30:00',
+    durationPlaceholder: '00:00',
     durationHint: 'Tempo em minutos (30), com segundos (25:48) ou com horas (1:05:30).',
     treadmill: 'Foi na esteira',
-    linkWorkout: 'Contar como treino do plano',
-    errors: {
-      distanceInvalid: 'Digite a distância em km, como 5,2.',
-      distanceOutOfRange: 'Use de 0,1 a 300 km.',
-      durationInvalid: 'Digite o tempo como 25:48 ou 1:05:30.',
-      durationOutOfRange: 'Use de 1 minuto a 48 horas.',
-      paceTooFast: 'Esse ritmo bate o recorde mundial. Confira a distância e o tempo.',
-      paceTooSlow: 'Isso dá mais de 30 min por km. Confira a distância e o tempo.',
-      startInFuture: 'Esse horário ainda não chegou.',
-    },
+    startInFuture: 'Esse horário ainda não chegou.',
+    linkWorkout: 'Contar para o treino {{title}} ({{date}})',
+    partialWorkout: 'Com menos da metade do previsto, o treino segue em aberto.',
     discard: {
       title: 'Descartar este registro?',
       message: 'O que você preencheu não será salvo.',
@@ -140,6 +150,7 @@ export const runs = {
     startedAt: '{{date}}, às {{time}}',
     exportGpx: 'Exportar GPX',
     paceChart: 'Gráfico do ritmo, de {{fastest}} a {{slowest}} por km',
+    paceUnit: 'min/km',
     splits: 'Parciais',
     split: 'Km {{km}}: {{pace}} por km',
     fastestSplit: 'Km {{km}}: {{pace}} por km, o mais rápido',

@@ -22,7 +22,7 @@ interface RunContext {
   rating?: RunRating;
 }
 
-interface RunTotals extends RunContext {
+interface RunTotalsInput extends RunContext {
   id: string;
   userId: string;
   source: Run['source'];
@@ -35,7 +35,7 @@ interface RunTotals extends RunContext {
 }
 
 /** A run with no route: logged by hand, or imported from the health store. */
-export function createRunFromTotals(totals: RunTotals): Run {
+export function createRunFromTotals(totals: RunTotalsInput): Run {
   const { workout, startedAtMs } = totals;
   const distanceM = Math.round(totals.distanceM);
   const movingTimeS = Math.round(totals.movingTimeS);

@@ -1,0 +1,1 @@
+export { RunHistoryScreen as default } from '@/screens/RunHistoryScreen';

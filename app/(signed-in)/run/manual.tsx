@@ -1,0 +1,1 @@
+export { ManualRunScreen as default } from '@/screens/ManualRunScreen';

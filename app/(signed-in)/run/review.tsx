@@ -1,0 +1,1 @@
+export { PostRunScreen as default } from '@/screens/PostRunScreen';
