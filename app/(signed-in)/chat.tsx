@@ -1,0 +1,1 @@
+export { CoachChatScreen as default } from '@/screens/CoachChatScreen';
