@@ -29,6 +29,8 @@ const BROWSER_NOTICES = [
   /TouchableWithoutFeedback is deprecated/,
   // A browser has no native animation driver.
   /`useNativeDriver` is not supported/,
+  // The tests ask for reduced motion, so that screenshots show settled screens.
+  /\[Reanimated\] Reduced motion setting is enabled/,
   // Chromium logs every HTTP error status, such as the 429 that reports a daily limit.
   /^Failed to load resource: the server responded with a status of/,
 ];

@@ -1,9 +1,7 @@
 import { act, userEvent, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
-import { FAKE_AUTH_USER } from '@/dev/auth.fake';
 import { useDevSettings } from '@/dev/settings';
-import { writeSession } from '@/lib/storage/session-storage';
 import { closeRecords } from '@/lib/stores/record-store';
 import { useSessionStore } from '@/lib/stores/session-store';
 import { defineTrackingTask } from '@/lib/stores/tracking-task';
@@ -19,7 +17,6 @@ export async function renderApp({ url = '/', isSignedIn = true, prepare, ...opti
   defineTrackingTask();
   await prepare?.(services);
   if (isSignedIn) {
-    await writeSession(FAKE_AUTH_USER);
     await closeRecords();
     if (options.settings?.isStorageFull) useDevSettings.setState({ isStorageFull: true });
   }

@@ -7,13 +7,12 @@ import { createMemoryKeyValueStorage } from '@/dev/key-value-storage.fake';
 import { useDevSettings } from '@/dev/settings';
 import { setServices } from '@/lib/services/services';
 import { startDeviceMonitoring } from '@/lib/stores/device-store';
-import { openRecords, saveSyncPosition, updateEnvelopes } from '@/lib/stores/record-store';
-import { RECORD_FORMAT_VERSION } from '@/types/records';
 
 import { DEFAULT_NOW } from './constants';
 import { toRecordChanges } from './record-changes';
 import { USER_ID } from './records';
 import { sqlJsDatabase } from './sql-database';
+import { openStoredAccount } from './stored-account';
 
 const cleanups = [];
 
@@ -52,16 +51,7 @@ export async function loadTestAccount({ records = {}, settings = {}, services, n
     settings: { ...settings, isStorageFull: false },
     services: { auth: createFakeAuthService(FAKE_AUTH_USER), ...services },
   });
-  const envelopes = toRecordChanges(records, USER_ID).map((change, index) => ({
-    ...change,
-    formatVersion: RECORD_FORMAT_VERSION,
-    state: 'synced',
-    cursor: index + 1,
-    editedAtMs: Date.now(),
-  }));
-  await openRecords(USER_ID);
-  await updateEnvelopes(USER_ID, () => envelopes);
-  await saveSyncPosition(USER_ID, { epoch: 'epoch-1', cursor: envelopes.length, isRestored: true });
+  await openStoredAccount(toRecordChanges(records, USER_ID));
   return testServices;
 }
 
