@@ -1,0 +1,46 @@
+import { getServices } from '@/lib/services/services';
+import { readLatestRunSetup } from '@/lib/storage/run-log';
+import type { LocationFix, RunLogEntry } from '@/types/tracking';
+
+import { getSession, recordEntries, restoreRun, updateSession } from './run-session';
+import { enqueueTracking, useTrackingStore } from './tracking-store';
+
+// Android destroys a headless runtime 2 s after its last event, so in the background a fresh
+// runtime can mean a tunnel. In the foreground it always means that the app was killed.
+const MAX_BACKGROUND_GAP_MS = 10 * 60_000;
+
+/** Asks the service, because the device store is only kept current by the React tree. */
+function isAppInForeground(): boolean {
+  let isInForeground = false;
+  const unsubscribe = getServices().lifecycle.subscribe((isForeground) => {
+    isInForeground = isForeground;
+  });
+  unsubscribe();
+  return isInForeground;
+}
+
+async function handleFixes(fixes: readonly LocationFix[]): Promise<void> {
+  const { clock, location } = getServices();
+  if (!getSession() && !useTrackingStore.getState().recording) {
+    const setup = await readLatestRunSetup(null);
+    if (setup) await restoreRun(setup, isAppInForeground() ? -Infinity : MAX_BACKGROUND_GAP_MS);
+  }
+  const state = getSession()?.timeline.state;
+  if (!state || state.status === 'interrupted' || state.setup.isTreadmill) {
+    // The registration outlives the process, and would keep the receiver on.
+    await location.stopUpdates();
+    return;
+  }
+
+  const nowMs = clock.getNowMs();
+  updateSession({ lastDeliveryMs: nowMs });
+  const entries: RunLogEntry[] = fixes.map((fix) => ({ kind: 'fix', ...fix }));
+  // An error or a repeated fix still advances the clock, since no timer runs on a locked Android.
+  const hasNewFix = fixes.some(({ timestampMs }) => timestampMs > state.clockMs);
+  await recordEntries(hasNewFix ? entries : [...entries, { kind: 'tick', timestampMs: nowMs }]);
+}
+
+/** The handler needs no React tree, account, network or timer. */
+export function defineTrackingTask(): void {
+  getServices().location.defineTask((fixes) => enqueueTracking(() => handleFixes(fixes)));
+}
