@@ -1,6 +1,7 @@
-import { type DocumentReference, FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { type DocumentReference, FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { updateConditionally } from './conditional-update';
 import type { Dependencies } from './dependencies';
 
 type QuotaDependencies = Pick<Dependencies, 'firestore' | 'getNowMs'>;
@@ -18,10 +19,12 @@ export interface QuotaReservation {
 }
 
 const usageSchema = z.object({ date: z.string(), requestIds: z.array(z.string()) });
-const writeConflictSchema = z.object({
-  code: z.literal([GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION]),
-});
 const quotaDateFormat = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/Sao_Paulo' });
+
+/** `YYYY-MM-DD`. */
+export function getQuotaDate({ getNowMs }: QuotaDependencies): string {
+  return quotaDateFormat.format(getNowMs());
+}
 
 function getUsageReference({ firestore }: QuotaDependencies, quota: DailyQuota): DocumentReference {
   return firestore.doc(`users/${quota.userId}/quotas/${quota.name}`);
@@ -37,7 +40,7 @@ export async function getRemainingQuota(
   quota: DailyQuota,
 ): Promise<number> {
   const snapshot = await getUsageReference(dependencies, quota).get();
-  const date = quotaDateFormat.format(dependencies.getNowMs());
+  const date = getQuotaDate(dependencies);
   return Math.max(0, quota.limit - parseRequestIds(snapshot.data(), date).length);
 }
 
@@ -45,30 +48,22 @@ export async function getRemainingQuota(
  * Takes one use for `requestId`. A repeated id is granted again and takes nothing, so the caller
  * must answer it from its stored result rather than repeat the work.
  */
-export async function reserveQuota(
+export function reserveQuota(
   dependencies: QuotaDependencies,
   quota: DailyQuota,
   requestId: string,
 ): Promise<QuotaReservation> {
-  const reference = getUsageReference(dependencies, quota);
-  const date = quotaDateFormat.format(dependencies.getNowMs());
-  const snapshot = await reference.get();
-  const requestIds = parseRequestIds(snapshot.data(), date);
-  const remainingCount = Math.max(0, quota.limit - requestIds.length);
-  if (requestIds.includes(requestId)) return { isGranted: true, remainingCount };
-  if (remainingCount === 0) return { isGranted: false, remainingCount };
-
-  // Parallel transactions on one document time out on its lock; a conditional write does not.
-  const usage = { date, requestIds: [...requestIds, requestId] };
-  try {
-    await (snapshot.updateTime
-      ? reference.update(usage, { lastUpdateTime: snapshot.updateTime })
-      : reference.create(usage));
-  } catch (error) {
-    if (!writeConflictSchema.safeParse(error).success) throw error;
-    return reserveQuota(dependencies, quota, requestId);
-  }
-  return { isGranted: true, remainingCount: remainingCount - 1 };
+  const date = getQuotaDate(dependencies);
+  return updateConditionally(getUsageReference(dependencies, quota), (usage) => {
+    const requestIds = parseRequestIds(usage, date);
+    const remainingCount = Math.max(0, quota.limit - requestIds.length);
+    if (requestIds.includes(requestId)) return { result: { isGranted: true, remainingCount } };
+    if (remainingCount === 0) return { result: { isGranted: false, remainingCount } };
+    return {
+      result: { isGranted: true, remainingCount: remainingCount - 1 },
+      data: { date, requestIds: [...requestIds, requestId] },
+    };
+  });
 }
 
 /** Gives back the use that `reserveQuota` granted to `requestId`. */

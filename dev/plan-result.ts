@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { toInstant } from '@/lib/domain/calendar';
-import { getPlanStartDate, isRaceDateTooClose } from '@/lib/domain/plan/schedule';
+import { findPlanRequestViolations } from '@/lib/domain/plan/plan-request';
+import { getPlanStartDate } from '@/lib/domain/plan/schedule';
 import { createTemplatePlan } from '@/lib/domain/plan/template-plan';
-import { findProfileViolations } from '@/lib/domain/profile-rules';
 import { describeSchemaIssues } from '@/lib/domain/schema-issues';
 import type { PlanWithWorkouts, Readiness } from '@/types/plan';
 import { calendarDateSchema, idSchema } from '@/types/primitives';
@@ -31,10 +31,7 @@ export function createPlanResult(line: string, lineNumber: number): PlanResult {
   if (!input.success) return createError(describeSchemaIssues(input.error));
 
   const { profile, startDate } = input.data;
-  const violations = findProfileViolations(profile);
-  if (isRaceDateTooClose(profile.raceDate, startDate)) {
-    violations.push('raceDate must be at least 55 days after startDate');
-  }
+  const violations = findPlanRequestViolations(profile, startDate);
   if (violations.length > 0) return createError(violations);
 
   const { plan, workouts } = createTemplatePlan({

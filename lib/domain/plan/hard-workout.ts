@@ -21,6 +21,7 @@ import {
   createTimedSegment,
   type PaceRange,
   roundDown,
+  roundUp,
   type WorkoutSize,
 } from './workout-sizes';
 
@@ -33,7 +34,8 @@ const WORK_LADDERS: Record<'timed' | PaceZone, readonly WorkInterval[]> = {
   threshold: ['1000m', '800m', '180s', '120s', '60s', '30s'],
 };
 const MAX_REPEAT_COUNT = 12;
-const SHORT_RECOVERY_S = 60;
+const MIN_RECOVERY_S = 60;
+const RECOVERY_STEP_S = 30;
 /** Shorter threshold repeats, and the shortest repeats of any zone, are run as a fartlek. */
 const MIN_INTERVALS_REPEAT_S: Record<PaceZone, number> = { threshold: 120, interval: 31 };
 /** Repeats give way to the warm-up and cool-down until these have a fair share of the workout. */
@@ -46,6 +48,11 @@ function createWorkSegment(interval: WorkInterval, pace: PaceRange): Segment {
   return interval.endsWith('m')
     ? createDistanceSegment('run', amount, pace)
     : createTimedSegment('run', amount, pace);
+}
+
+/** Shorter repeats need a shorter recovery, though not in proportion. */
+function getRecoveryS(requestedS: number, repeatRatio: number): number {
+  return Math.max(MIN_RECOVERY_S, roundUp(requestedS * Math.sqrt(repeatRatio), RECOVERY_STEP_S));
 }
 
 /** The time left for the warm-up and cool-down, in whole minutes. */
@@ -99,7 +106,7 @@ export function createHardWorkout(
     const type = repeatS < MIN_INTERVALS_REPEAT_S[paceZone] ? 'fartlek' : outline.type;
     const recovery = createTimedSegment(
       'recovery',
-      repeatS < requestedRepeatS / 2 ? SHORT_RECOVERY_S : outline.recoveryS,
+      getRecoveryS(outline.recoveryS, repeatS / requestedRepeatS),
       type === 'fartlek' ? paces.easy : paces.jog,
     );
     const maxRepeatCount = Math.min(

@@ -1,5 +1,6 @@
 import { DAYS_PER_WEEK, getWeekday } from '@/lib/domain/calendar';
 import type { Readiness } from '@/types/plan';
+import type { Goal } from '@/types/profile';
 
 import type { PlanContext, PlannedWorkout } from './plan-context';
 import {
@@ -20,13 +21,18 @@ import { getLongestDistanceM, getVolumeM } from './weeks';
 /** The workouts before the race, relative to the peak week. */
 const TAPER_RATIO = 0.5;
 /** The same workouts, relative to those of the previous week. */
-const SUPPORTING_TAPER_RATIO = 0.7;
+const SUPPORTING_TAPER_RATIOS: Record<Goal, number> = {
+  '5k': 0.65,
+  '10k': 0.65,
+  half: 0.55,
+  marathon: 0.45,
+};
 /** In a plan with no race, relative to the longest run. */
 const FINAL_LONG_RUN_RATIO = 0.8;
 const PREFERRED_DAYS_FROM_HARD_TO_RACE = 4;
 /** Within this many days of the race, a run is only a short shake-out. */
 const SHAKE_OUT_DAY_COUNT = 2;
-const SHAKE_OUT_WEIGHT = 0.65;
+const SHAKE_OUT_WEIGHT = 0.6;
 
 /** The day nearest to four days before the race that does not follow a demanding workout. */
 function findHardDay(
@@ -111,7 +117,7 @@ export function createRaceWeek(
     week: request.week,
     totalM: Math.min(
       TAPER_RATIO * Math.max(...previousWeeks.map(getVolumeM)),
-      SUPPORTING_TAPER_RATIO * getVolumeM(previousSupporting),
+      SUPPORTING_TAPER_RATIOS[context.profile.goal] * getVolumeM(previousSupporting),
       MAX_GROWTH_RATIO * getVolumeM(previousWeek) - longRunM,
     ),
     maxWorkoutM: getLongestDistanceM(previousSupporting),

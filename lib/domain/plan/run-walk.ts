@@ -17,7 +17,7 @@ const STAGES: readonly RunWalkStage[] = [
   { runS: 60, walkS: 90, totalRunS: 480 },
   { runS: 90, walkS: 90, totalRunS: 720 },
   { runS: 180, walkS: 90, totalRunS: 900 },
-  { runS: 300, walkS: 120, totalRunS: 900 },
+  { runS: 300, walkS: 120, totalRunS: 780 },
   { runS: 480, walkS: 120, totalRunS: 1260 },
   { runS: 900, walkS: 120, totalRunS: 1440 },
   { runS: 1500, walkS: 120, totalRunS: 1500 },

@@ -26,7 +26,7 @@ export interface WeekRequest {
 export const WALK_WEIGHT = 0.7;
 const EASY_SIZE_WEIGHT_STEP = 0.15;
 const DAY_AFTER_LONG_RUN_WEIGHT = 0.85;
-const MAX_SUPPORTING_TO_LONG_RUN_RATIO = { continuous: 0.9, runWalk: 0.95 };
+const MAX_SUPPORTING_TO_LONG_RUN_RATIO = { continuous: 0.93, runWalk: 1 };
 /** Whole minutes would cost a short run/walk too much of its weekly growth. */
 const LONG_RUN_WALK_STEP_S = 30;
 

@@ -32,14 +32,16 @@ const FIRST_LONG_RUN_M: Record<Level, Record<Goal, number>> = {
 const FIRST_WEEK_CAP_M: Record<Level, number> = {
   never: 13_000,
   under5k: 15_000,
-  from5to10k: 28_000,
+  from5to10k: 30_000,
   over10k: 42_000,
 };
 const MIN_CAP_TO_LONG_RUN_RATIO = 2.5;
 const SUPPORTING_TO_LONG_RUN_RATIO = { continuous: 0.7, runWalk: 0.9 };
-const CAUTIOUS_START_RATIO = 0.8;
-/** Week 1 stays this far below the runner's time limits, which leaves room to progress. */
-const STARTING_CAPACITY_RATIO = 0.85;
+/** Week 1 relative to the runner's usual running, and to the time limits: it leaves room to grow. */
+const START_RATIOS = {
+  normal: { usual: 1, capacity: 0.85 },
+  cautious: { usual: 0.8, capacity: 0.75 },
+};
 /** Week 1 stays this far above the shortest workout, which leaves room for the lighter weeks. */
 const MIN_STARTING_RATIOS = { supporting: 1.25, longRun: 1.6 };
 /** The race week's shortest possible workouts are at most this share of week 1. */
@@ -53,7 +55,6 @@ const PREFERRED_PEAK_M: Record<Goal, number> = {
   marathon: 30_000,
 };
 const GROWTH_RATIO_AFTER_ROUNDING = 1.09;
-const RECOVERY_LONG_RUN_RATIO = 0.8;
 
 function isGrowthWeek(goal: Goal, week: number): boolean {
   const isLighter = week === RECOVERY_WEEK || week === RACE_WEEK || isMarathonTaperWeek(goal, week);
@@ -74,13 +75,14 @@ export function getFirstWeekTargets(context: PlanContext): WeekTargets {
   const { profile, isRunWalk, maxSessionM, maxLongRunM } = context;
   const level = isRunWalk ? 'never' : profile.level;
   const minM = getMinWorkoutM(context, 1);
-  const startRatio = hasInjury(profile) || isHighBmiNovice(profile) ? CAUTIOUS_START_RATIO : 1;
+  const ratios =
+    START_RATIOS[hasInjury(profile) || isHighBmiNovice(profile) ? 'cautious' : 'normal'];
   const knownRunM = isRunWalk ? null : profile.longestRecentRunM;
   const usualRunM = knownRunM ?? FIRST_LONG_RUN_M[level][profile.goal];
 
   const longRunM = roundDown(
     clampValue(
-      Math.min(usualRunM, roundLongRun(maxLongRunM * STARTING_CAPACITY_RATIO)) * startRatio,
+      Math.min(usualRunM * ratios.usual, roundLongRun(maxLongRunM * ratios.capacity)),
       minM * MIN_STARTING_RATIOS.longRun,
       hasLongRun(profile, 1) ? maxLongRunM : maxSessionM,
     ),
@@ -89,9 +91,12 @@ export function getFirstWeekTargets(context: PlanContext): WeekTargets {
   const supportingCount = profile.daysPerWeek - 1;
   const supportingRunM = Math.min(
     longRunM * SUPPORTING_TO_LONG_RUN_RATIO[isRunWalk ? 'runWalk' : 'continuous'],
-    maxSessionM * STARTING_CAPACITY_RATIO,
+    maxSessionM * START_RATIOS.normal.capacity,
   );
-  const capM = Math.max(FIRST_WEEK_CAP_M[level] * startRatio, MIN_CAP_TO_LONG_RUN_RATIO * longRunM);
+  const capM = Math.max(
+    FIRST_WEEK_CAP_M[level] * ratios.usual,
+    MIN_CAP_TO_LONG_RUN_RATIO * longRunM,
+  );
   const supportingM = Math.max(
     Math.min(roundUp(supportingCount * supportingRunM, ROUND_STEP_M), capM - longRunM),
     supportingCount * minM * MIN_STARTING_RATIOS.supporting,
@@ -123,10 +128,10 @@ export function getNextWeekTargets(
   const previousVolumeM = getVolumeM(previousWeek);
   const previousLongRunM = getLongestDistanceM(previousWeek);
   if (week === RECOVERY_WEEK) {
-    const ratio = context.isRunWalk ? RECOVERY_WEEK_RATIOS.longRun : RECOVERY_LONG_RUN_RATIO;
+    const longRunM = previousLongRunM * RECOVERY_WEEK_RATIOS.longRun;
     return {
       volumeM: previousVolumeM * RECOVERY_WEEK_RATIOS.volume,
-      longRunM: roundLongRun(previousLongRunM * ratio),
+      longRunM: context.isRunWalk ? longRunM : roundLongRun(longRunM),
     };
   }
   if (isMarathonTaperWeek(context.profile.goal, week)) {

@@ -21,3 +21,8 @@ export function getVolumeM(workouts: readonly Pick<Workout, 'segments'>[]): numb
 export function getLongestDistanceM(workouts: readonly Pick<Workout, 'segments'>[]): number {
   return Math.max(0, ...workouts.map(({ segments }) => getTotalDistanceM(segments)));
 }
+
+/** The longest training run, which excludes the race. */
+export function getPeakDistanceM(workouts: readonly Workout[]): number {
+  return getLongestDistanceM(workouts.filter(({ isRace }) => !isRace));
+}
