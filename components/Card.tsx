@@ -35,7 +35,7 @@ export function Card({
     <>
       {accentColor && isTinted && (
         <LinearGradient
-          colors={[applyOpacity(accentColor, 0.12), applyOpacity(accentColor, 0)]}
+          colors={[applyOpacity(accentColor, 0.1), applyOpacity(accentColor, 0)]}
           locations={[0, 0.7]}
           style={styles.tint}
         />

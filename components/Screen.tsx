@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
@@ -61,7 +62,7 @@ export function Screen({
           showsVerticalScrollIndicator={false}
           contentContainerStyle={[
             styles.content,
-            { paddingBottom: footer ? spacing.lg : edgePadding },
+            { paddingBottom: footer ? spacing.screen : edgePadding },
             contentStyle,
           ]}
         >
@@ -70,7 +71,14 @@ export function Screen({
       ) : (
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, { paddingBottom: bottomMargin }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottomMargin }]}>
+          {isScrollable && (
+            <LinearGradient colors={[colors.transparent, colors.background]} style={styles.fade} />
+          )}
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -85,5 +93,13 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   fixedContent: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: -spacing.screen,
+    height: spacing.screen,
+    pointerEvents: 'none',
+  },
 });

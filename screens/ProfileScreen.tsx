@@ -108,8 +108,8 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen isTab header={<TabHeader title={t('profile.title')} />}>
       <ProfileSummary />
-      <TrainingSection />
       <SubscriptionSection />
+      <TrainingSection />
       <SettingsSections />
       <ListGroup title={t('profile.about.title')}>
         <ListRow
@@ -122,7 +122,7 @@ export function ProfileScreen(): ReactElement {
       </ListGroup>
       <AccountSection />
       <AppText variant="caption" align="center" style={styles.version}>
-        {t('profile.about.version', { version: Constants.expoConfig?.version })}
+        {t('profile.about.version', { version: Constants.expoConfig?.version ?? '' })}
       </AppText>
     </Screen>
   );

@@ -1,13 +1,13 @@
 export const profile = {
   title: 'Perfil',
-  memberSince: 'No Passada desde {{date}}',
+  memberSince: 'Desde {{date}}',
   totals: { distance: 'No total', runs: 'Corridas', time: 'Correndo' },
   training: {
     title: 'Treino',
     edit: 'Meus dados e meta',
     summary: '{{goal}} · {{count}} dias por semana',
     newPlan: 'Criar um novo plano',
-    newPlanDescription: 'O atual só muda se você aceitar o novo',
+    newPlanDescription: 'Você revisa antes de trocar',
     coach: 'Falar com o treinador',
   },
   running: {

@@ -8,6 +8,11 @@ export function parseDecimal(text: string): number | null {
 
 const MAX_HEIGHT_IN_METRES = 3;
 
+/** The separator tells `1,` from the first digit of `170`. */
+export function isHeightInMetres(text: string): boolean {
+  return /[.,]/.test(text) && (parseDecimal(text) ?? Infinity) < MAX_HEIGHT_IN_METRES;
+}
+
 /** Reads a height in centimetres (`170`) or in metres (`1,70`). */
 export function parseHeightCm(text: string): number | null {
   const height = parseDecimal(text);

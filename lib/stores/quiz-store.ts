@@ -8,12 +8,16 @@ import { SINGLETON_ID } from '@/types/records';
 
 import { selectProfile } from './record-selectors';
 import { getRecords, getUserId } from './record-store';
+import { useSessionStore } from './session-store';
 
 export const useQuizStore = create<{ answers: QuizAnswers }>(() => ({ answers: EMPTY_ANSWERS }));
 
 function createInitialAnswers(): QuizAnswers {
   const profile = selectProfile(getRecords());
-  const displayName = getRecords().user.get(SINGLETON_ID)?.displayName ?? '';
+  const displayName =
+    getRecords().user.get(SINGLETON_ID)?.displayName ??
+    useSessionStore.getState().providerName ??
+    '';
   return profile
     ? { ...toQuizAnswers(profile, displayName), raceDate: null }
     : { ...EMPTY_ANSWERS, displayName };

@@ -25,11 +25,10 @@ export function selectIsPremium(records: Records, nowMs: number): boolean {
 
 /** Two phones can each accept a plan before they sync; the one accepted last is in force. */
 export function selectActivePlan(records: Pick<Records, 'plan'>): Plan | undefined {
+  const getAcceptedAtMs = (plan: Plan): number => Date.parse(plan.acceptedAt ?? plan.createdAt);
   return [...records.plan.values()]
     .filter((plan) => plan.status === 'active')
-    .sort(
-      (a, b) => Date.parse(a.acceptedAt ?? a.createdAt) - Date.parse(b.acceptedAt ?? b.createdAt),
-    )
+    .sort((a, b) => getAcceptedAtMs(a) - getAcceptedAtMs(b) || (a.id < b.id ? -1 : 1))
     .at(-1);
 }
 

@@ -13,6 +13,7 @@ import { Row } from '@/components/Row';
 import { TextField } from '@/components/TextField';
 import { spacing } from '@/constants/theme';
 import { useProfile } from '@/hooks/use-records';
+import { isHeightInMetres } from '@/lib/domain/parse-input';
 import { needsGuardianConsent } from '@/lib/domain/quiz/answers';
 import { PROFILE_LIMITS, sexSchema } from '@/types/profile';
 
@@ -75,7 +76,11 @@ export function BodyStep(props: StepProps): ReactElement {
           <TextField
             key={field}
             label={t(`quiz.body.${textKey}`)}
-            unit={t(`quiz.body.${textKey}Unit`)}
+            unit={
+              field === 'heightCm' && isHeightInMetres(answers.heightCm)
+                ? t('common.units.m')
+                : t(`quiz.body.${textKey}Unit`)
+            }
             inputMode={inputMode}
             maxLength={10}
             value={answers[field]}

@@ -35,7 +35,7 @@ export async function completeQuiz(page, overrides = {}) {
   await clickContinue(page);
 
   await page.getByLabel('Primeiro nome').fill(answers.name);
-  await page.getByLabel('Idade').fill(answers.age);
+  await page.getByRole('textbox', { name: 'Idade' }).fill(answers.age);
   await page.getByLabel('Peso').fill(answers.weight);
   await page.getByLabel('Altura').fill(answers.height);
   await page.getByRole('checkbox', { name: /^Autorizo/ }).click();

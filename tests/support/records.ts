@@ -6,7 +6,7 @@ export function createProfile(overrides = {}) {
     level: 'from5to10k',
     goal: '10k',
     daysPerWeek: 3,
-    preferredDays: [2, 4, 0],
+    preferredDays: [0, 2, 4],
     sessionMinutes: 60,
     age: 32,
     weightKg: 70,

@@ -1,0 +1,91 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getRecords } from '@/lib/stores/record-store';
+import { createProfile, createRun, createWorkout } from '@/tests/support/records';
+import { renderApp } from '@/tests/support/render-app';
+
+const USER = {
+  id: 'runner-1',
+  authId: 'runner-1',
+  displayName: 'Ana',
+  createdAt: '2027-01-04T12:00:00.000Z',
+  locale: 'pt-BR',
+};
+
+async function renderProfile(records = {}) {
+  const { user } = await renderApp({
+    url: '/profile',
+    records: { user: USER, profile: createProfile(), ...records },
+  });
+  const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+  return { user, pressButton };
+}
+
+async function editField(label, text) {
+  const { user, pressButton } = await renderProfile();
+  await pressButton(/Meus dados e meta/);
+  await pressButton(/Sobre você/);
+  await user.paste(screen.getByLabelText(label), text);
+  return pressButton;
+}
+
+it('totals the distance of every run', async () => {
+  await renderProfile({ run: [createRun(), createRun({ id: 'run-2', distanceM: 7000 })] });
+  expect(await screen.findByLabelText('No total: 12 km')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Avisos por voz', 'audioCues'],
+  ['Pausa automática', 'autoPause'],
+])('saves the %s switch', async (label, setting) => {
+  await renderProfile();
+  fireEvent(await screen.findByLabelText(label), 'valueChange', false);
+  await waitFor(() => expect(getRecords().settings.get('current')?.[setting]).toBe(false));
+});
+
+describe('profile editor', () => {
+  it('offers a new plan after a training answer changes', async () => {
+    const pressButton = await editField('Peso', '68,5');
+    await pressButton('Salvar');
+    expect(await screen.findByText('Criar um plano com os novos dados?')).toBeOnTheScreen();
+  });
+
+  it('offers no plan when only the name changes', async () => {
+    const pressButton = await editField('Primeiro nome', 'Bia');
+    await pressButton('Salvar');
+    expect(await screen.findByText('Perfil salvo')).toBeOnTheScreen();
+  });
+
+  it('saves nothing while an answer is invalid', async () => {
+    const pressButton = await editField('Peso', '7');
+    await pressButton('Salvar');
+    expect(getRecords().profile.get('current').weightKg).toBe(70);
+  });
+
+  it('asks before discarding changes', async () => {
+    const pressButton = await editField('Peso', '68,5');
+    await pressButton('Voltar');
+    expect(await screen.findByText('Sair sem salvar?')).toBeOnTheScreen();
+  });
+});
+
+describe('withdrawing the health consent', () => {
+  async function withdrawConsent() {
+    const { pressButton } = await renderProfile({ run: [createRun()], workout: [createWorkout()] });
+    await pressButton(/Consentimentos/);
+    await pressButton('Retirar autorização');
+    await pressButton('Retirar e apagar meus dados');
+    await screen.findByText('Seus dados de saúde foram apagados');
+  }
+
+  it('deletes the health records', async () => {
+    await withdrawConsent();
+    const { profile, run, workout } = getRecords();
+    expect([profile.size, run.size, workout.size]).toEqual([0, 0, 0]);
+  });
+
+  it('returns to the quiz', async () => {
+    await withdrawConsent();
+    expect(await screen.findByText('Quanto você corre hoje?')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,14 @@
+import { expect, test } from '../support/browser';
+import { clickContinue, getOption } from './quiz-steps';
+
+test('check 2: goal cap', async ({ page, app }) => {
+  await app.open({ persona: 'new' });
+
+  await getOption(page, 'Ainda não corro').click();
+  await clickContinue(page);
+
+  await expect(getOption(page, '5 km')).toBeEnabled();
+  await expect(getOption(page, '10 km')).toBeDisabled();
+  await expect(getOption(page, 'Meia maratona')).toBeDisabled();
+  await expect(getOption(page, 'Maratona')).toBeDisabled();
+});
