@@ -86,7 +86,9 @@ export const account = {
       'Excluir a conta não cancela uma assinatura. Cancele na App Store ou no Google Play para não receber novas cobranças.',
     apple: 'A Apple vai pedir sua confirmação para desvincular o Passada.',
     offline: 'Conecte-se à internet para excluir a conta.',
-    expired: 'Entre de novo na sua conta para poder excluí-la.',
+    expired:
+      'Sua sessão expirou. Entre de novo para excluir a conta. Se ela já foi excluída, falta apagar os dados deste celular.',
+    eraseLocal: 'Apagar só deste celular',
     failed: 'Não foi possível concluir a exclusão. Tente de novo.',
     confirm: 'Excluir para sempre',
     done: 'Sua conta foi excluída.',

@@ -126,13 +126,20 @@ export function signOut(): Promise<void> {
   return enqueue(endSession);
 }
 
+async function eraseLocalData(userId: string): Promise<void> {
+  await removeAccountKeys(userId);
+  await deleteAllRoutes(userId);
+  await deleteRunLogs(userId);
+}
+
 /** Signs out and removes everything that the phone stores about the account. */
 export function signOutAndErase(): Promise<void> {
   const userId = getUserId();
   return enqueue(async () => {
+    // A failure here leaves the account open, so the runner can retry. The second pass removes
+    // what the account's background tasks wrote before they stopped.
+    await eraseLocalData(userId);
     await endSession();
-    await removeAccountKeys(userId);
-    await deleteAllRoutes(userId);
-    await deleteRunLogs(userId);
+    await eraseLocalData(userId);
   });
 }

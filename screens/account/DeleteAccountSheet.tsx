@@ -4,28 +4,31 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FieldError } from '@/components/FieldError';
 import { showSuccessToast } from '@/components/toast';
 import { hasErrorCode } from '@/lib/domain/errors';
 import { deleteAccount, needsAppleConfirmation } from '@/lib/stores/account-deletion';
+import { signOutAndErase } from '@/lib/stores/session-store';
+
+type DeletionFailure = 'offline' | 'expired' | 'failed';
+
+function classifyFailure(error: unknown): DeletionFailure {
+  if (hasErrorCode(error, 'network')) return 'offline';
+  return hasErrorCode(error, 'unauthenticated') ? 'expired' : 'failed';
+}
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  function describeFailure(error: unknown): string {
-    if (hasErrorCode(error, 'network')) return t('account.deletion.offline');
-    if (hasErrorCode(error, 'unauthenticated')) return t('account.deletion.expired');
-    return t('account.deletion.failed');
-  }
+  const [failure, setFailure] = useState<DeletionFailure | null>(null);
 
   async function confirmDeletion(): Promise<void> {
-    setErrorMessage(undefined);
+    setFailure(null);
     try {
       if (await deleteAccount()) showSuccessToast(t('account.deletion.done'));
     } catch (error) {
-      setErrorMessage(describeFailure(error));
+      setFailure(classifyFailure(error));
     }
   }
 
@@ -43,7 +46,14 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       {needsAppleConfirmation() && (
         <AppText variant="caption">{t('account.deletion.apple')}</AppText>
       )}
-      <FieldError message={errorMessage} />
+      {failure && <FieldError message={t(`account.deletion.${failure}`)} />}
+      {failure === 'expired' && (
+        <Button
+          label={t('account.deletion.eraseLocal')}
+          variant="secondary"
+          onPress={signOutAndErase}
+        />
+      )}
     </ConfirmSheet>
   );
 }
