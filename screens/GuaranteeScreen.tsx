@@ -21,7 +21,8 @@ import { SINGLETON_ID } from '@/types/records';
 import { GuaranteeAction } from './guarantee/GuaranteeAction';
 import { GuaranteeStatusCard } from './guarantee/GuaranteeStatusCard';
 import { GuaranteeRules } from './premium/GuaranteeRules';
-import { CategoryComparisonRow, LabeledBar, PaceComparison } from './premium/PaceComparison';
+import { LabeledBar } from './premium/LabeledBar';
+import { CategoryComparisonRow, PaceComparison } from './premium/PaceComparison';
 import { SupportReply } from './premium/SupportReply';
 
 interface RequirementBarProps {
@@ -90,7 +91,7 @@ export function GuaranteeScreen(): ReactElement {
       footer={<GuaranteeAction status={status} />}
     >
       <GuaranteeStatusCard status={status}>
-        {progress && (
+        {progress?.status === 'inProgress' && (
           <>
             <RequirementBar
               label={t('guarantee.progress.days')}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +12,14 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useIsPremium } from '@/hooks/use-records';
 import { useSyncOnMount } from '@/hooks/use-sync-on-mount';
 import { useDeviceStore } from '@/lib/stores/device-store';
 import { useRecordStore } from '@/lib/stores/record-store';
 import { usePendingTickets } from '@/lib/stores/ticket-delivery';
 
+import { EmptyHint } from './premium/EmptyHint';
 import { TicketCard } from './support/TicketCard';
 import { TicketForm } from './support/TicketForm';
 
@@ -48,7 +50,7 @@ export function SupportScreen(): ReactElement {
         {t('support.list.title')}
       </AppText>
       {tickets.length === 0 && (
-        <AppText color={colors.textSecondary}>{t('support.list.empty')}</AppText>
+        <EmptyHint icon={MessageSquareText} message={t('support.list.empty')} />
       )}
       {tickets.map((ticket) => (
         <TicketCard key={ticket.id} ticket={ticket} />

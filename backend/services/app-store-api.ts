@@ -1,19 +1,16 @@
-import { sign } from 'node:crypto';
-
 import { z } from 'zod';
 
 import { findProduct } from '@/lib/domain/premium/products';
 
+import { type AppleSigningKey, createAppleJwt } from './apple-jwt';
 import type { StoreSubscription } from './purchase-verifier';
 
-export interface AppStoreConfiguration {
+/** The key is an In-App Purchase key from App Store Connect. */
+export interface AppStoreConfiguration extends AppleSigningKey {
   productionUrl: string;
   sandboxUrl: string;
   bundleId: string;
   issuerId: string;
-  keyId: string;
-  /** The In-App Purchase key, in PEM format. */
-  privateKey: string;
 }
 
 export const APP_STORE_URLS = {
@@ -22,9 +19,6 @@ export const APP_STORE_URLS = {
 };
 
 const REQUEST_TIMEOUT_MS = 10_000;
-const TOKEN_LIFETIME_S = 300;
-/** Apple rejects a token that was issued in its future. */
-const CLOCK_SKEW_S = 30;
 const STATUS_ACTIVE = 1;
 const STATUS_GRACE_PERIOD = 4;
 const AUTO_RENEW_ON = 1;
@@ -59,27 +53,6 @@ const statusResponseSchema = z.object({
   data: z.array(z.object({ lastTransactions: z.array(lastTransactionSchema) })),
 });
 
-function encodeJwtPart(value: object): string {
-  return Buffer.from(JSON.stringify(value)).toString('base64url');
-}
-
-function createBearerToken(configuration: AppStoreConfiguration): string {
-  const issuedAtS = Math.floor(Date.now() / 1000) - CLOCK_SKEW_S;
-  const header = encodeJwtPart({ alg: 'ES256', kid: configuration.keyId, typ: 'JWT' });
-  const payload = encodeJwtPart({
-    iss: configuration.issuerId,
-    iat: issuedAtS,
-    exp: issuedAtS + TOKEN_LIFETIME_S,
-    aud: 'appstoreconnect-v1',
-    bid: configuration.bundleId,
-  });
-  const signature = sign('sha256', Buffer.from(`${header}.${payload}`), {
-    key: configuration.privateKey,
-    dsaEncoding: 'ieee-p1363',
-  });
-  return `${header}.${payload}.${signature.toString('base64url')}`;
-}
-
 function toSubscriptions(last: z.infer<typeof lastTransactionSchema>): StoreSubscription[] {
   const { status, signedTransactionInfo: transaction, signedRenewalInfo: renewal } = last;
   const product = findProduct(transaction.productId);
@@ -109,9 +82,14 @@ export async function verifyAppStorePurchase(
   configuration: AppStoreConfiguration,
   transactionId: string,
 ): Promise<StoreSubscription | null> {
+  const token = createAppleJwt(configuration, {
+    iss: configuration.issuerId,
+    aud: 'appstoreconnect-v1',
+    bid: configuration.bundleId,
+  });
   const fetchStatuses = (baseUrl: string): Promise<Response> =>
     fetch(`${baseUrl}/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`, {
-      headers: { Authorization: `Bearer ${createBearerToken(configuration)}` },
+      headers: { Authorization: `Bearer ${token}` },
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
 

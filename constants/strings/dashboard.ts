@@ -40,7 +40,7 @@ export const dashboard = {
   volume: {
     title: 'Volume semanal',
     planLegend: 'km feitos e previstos',
-    calendarLegend: 'km nas últimas 8 semanas',
+    calendarLegend: 'km feitos',
     planWeek: 'Semana {{week}}: {{done}} de {{planned}} km',
     calendarWeek: 'Semana de {{date}}: {{done}} km',
     empty: 'Seus quilômetros aparecem aqui a cada corrida.',

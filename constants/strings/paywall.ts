@@ -4,7 +4,7 @@ export const paywall = {
   benefits: {
     adaptation: {
       title: 'Treino adaptativo',
-      description: 'A intensidade acompanha o seu cansaço',
+      description: 'A intensidade segue o seu cansaço',
     },
     cadence: { title: 'Cadência ao vivo', description: 'Um aviso quando a passada pesa' },
     dashboard: { title: 'Painel de progresso', description: 'Compare suas últimas semanas' },

@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { formatNumber } from '@/lib/domain/format';
 import { sumBy } from '@/lib/domain/math';
 import type { Dashboard } from '@/lib/domain/premium/dashboard';
+import { EmptyHint } from '@/screens/premium/EmptyHint';
 
 import { CardHeader } from './CardHeader';
 
@@ -27,7 +29,7 @@ export function AdherenceCard({ adherence }: Pick<Dashboard, 'adherence'>): Reac
     return (
       <Card>
         <CardHeader title={t('dashboard.adherence.title')} />
-        <AppText color={colors.textSecondary}>{t('dashboard.adherence.empty')}</AppText>
+        <EmptyHint icon={CalendarCheck} message={t('dashboard.adherence.empty')} />
       </Card>
     );
   }

@@ -1,3 +1,4 @@
+import Activity from 'lucide-react-native/icons/activity';
 import { type ReactElement, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +20,8 @@ import { Figure } from '@/components/Stat';
 import { colors, fonts, typography } from '@/constants/theme';
 import { formatDate } from '@/lib/domain/format-date';
 import type { CadencePoint } from '@/lib/domain/premium/dashboard';
-import { LOW_CADENCE_SPM } from '@/lib/domain/premium/cadence-threshold';
+import { LOW_CADENCE_SPM } from '@/lib/domain/tracking/cadence-cue';
+import { EmptyHint } from '@/screens/premium/EmptyHint';
 
 import { CardHeader } from './CardHeader';
 
@@ -117,9 +119,10 @@ export function CadenceCard({ points }: { points: readonly CadencePoint[] }): Re
           </Row>
         </View>
       ) : (
-        <AppText color={colors.textSecondary}>
-          {t(last ? 'dashboard.cadence.singleRun' : 'dashboard.cadence.empty')}
-        </AppText>
+        <EmptyHint
+          icon={Activity}
+          message={t(last ? 'dashboard.cadence.singleRun' : 'dashboard.cadence.empty')}
+        />
       )}
     </Card>
   );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,10 +11,11 @@ import { colors } from '@/constants/theme';
 import { formatPace } from '@/lib/domain/format';
 import type { PaceTrend } from '@/lib/domain/premium/dashboard';
 import type { CategoryPace } from '@/lib/domain/premium/pace-comparison';
+import { EmptyHint } from '@/screens/premium/EmptyHint';
+import { LabeledBar } from '@/screens/premium/LabeledBar';
 import {
   CategoryComparisonRow,
   CategoryRow,
-  LabeledBar,
   PaceComparison,
 } from '@/screens/premium/PaceComparison';
 
@@ -35,13 +37,7 @@ function StartingPaceCard({ paces }: { paces: readonly CategoryPace[] }): ReactE
   if (!headline) {
     return (
       <PaceCardFrame title={t('dashboard.pace.title')}>
-        <Figure
-          variant="largeFigure"
-          value={formatPace(null)}
-          unit={unit}
-          color={colors.textTertiary}
-        />
-        <AppText color={colors.textSecondary}>{t('dashboard.pace.empty')}</AppText>
+        <EmptyHint icon={Timer} message={t('dashboard.pace.empty')} />
         <Button
           label={t('dashboard.pace.emptyAction')}
           isCompact

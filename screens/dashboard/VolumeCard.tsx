@@ -1,3 +1,4 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { formatKm } from '@/lib/domain/format';
 import { formatDate } from '@/lib/domain/format-date';
 import type { Dashboard, WeekVolume } from '@/lib/domain/premium/dashboard';
+import { EmptyHint } from '@/screens/premium/EmptyHint';
 
 import { CardHeader } from './CardHeader';
 
@@ -86,7 +88,7 @@ export function VolumeCard({ volume }: Pick<Dashboard, 'volume'>): ReactElement 
         </AppText>
       </CardHeader>
       {maxDistanceM === 0 ? (
-        <AppText color={colors.textSecondary}>{t('dashboard.volume.empty')}</AppText>
+        <EmptyHint icon={ChartColumn} message={t('dashboard.volume.empty')} />
       ) : (
         <Row gap={spacing.sm} style={styles.bars}>
           {weeks.map((week, weekIndex) => (

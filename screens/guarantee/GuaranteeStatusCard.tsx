@@ -7,10 +7,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconDisc } from '@/components/IconDisc';
+import { Row } from '@/components/Row';
 import { colors } from '@/constants/theme';
 import type { GuaranteeProgress } from '@/lib/domain/premium/guarantee';
 import type { GuaranteeClaim } from '@/types/premium';
@@ -39,12 +41,16 @@ export function GuaranteeStatusCard({ status, children }: GuaranteeStatusCardPro
   const { icon, color } = APPEARANCE[status];
   return (
     <Card accentColor={color} isTinted>
-      <IconDisc icon={icon} color={color} size={48} />
-      <AppText role="heading" variant="subtitle">
-        {t(`guarantee.statuses.${status}.title`)}
-      </AppText>
+      <Row>
+        <IconDisc icon={icon} color={color} size={48} />
+        <AppText role="heading" variant="subtitle" style={styles.title}>
+          {t(`guarantee.statuses.${status}.title`)}
+        </AppText>
+      </Row>
       <AppText color={colors.textSecondary}>{t(`guarantee.statuses.${status}.message`)}</AppText>
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

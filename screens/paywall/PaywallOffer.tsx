@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Store from 'lucide-react-native/icons/store';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
@@ -9,7 +10,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AccentGlow } from '@/components/AccentGlow';
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -31,7 +31,7 @@ import { openStorePage } from '@/screens/premium/store-links';
 import type { Product } from '@/types/premium';
 
 import { BenefitList } from './BenefitList';
-import { ProductOptions, ProductOptionsSkeleton } from './ProductOptions';
+import { ProductOptions, ProductOptionsNotice, ProductOptionsSkeleton } from './ProductOptions';
 import { PurchaseAction } from './PurchaseAction';
 import { PurchaseNotice } from './PurchaseNotice';
 import { TextLink } from './TextLink';
@@ -144,8 +144,12 @@ export function PaywallOffer(): ReactElement {
       <BenefitList isCompact={isCompact} />
       <View>
         {status === 'loading' && <ProductOptionsSkeleton />}
-        {status === 'offline' && <Banner icon={WifiOff} message={t('paywall.offline')} />}
-        {status === 'unavailable' && <PurchaseNotice outcome="storeUnavailable" />}
+        {status === 'offline' && (
+          <ProductOptionsNotice icon={WifiOff} message={t('paywall.offline')} />
+        )}
+        {status === 'unavailable' && (
+          <ProductOptionsNotice icon={Store} message={t('paywall.outcomes.storeUnavailable')} />
+        )}
         {selected && (
           <ProductOptions
             products={products}
@@ -166,6 +170,6 @@ const styles = StyleSheet.create({
   title: { maxWidth: 270 },
   centeredRow: { justifyContent: 'center' },
   shrinking: { flexShrink: 1 },
-  // The links keep their 44-point targets, which overlap the gaps around the row.
-  footerLinks: { marginTop: -spacing.lg, marginBottom: -spacing.md },
+  // The links' 44-point targets reach into the margins around the row.
+  footerLinks: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

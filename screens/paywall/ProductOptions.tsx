@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -5,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconDisc } from '@/components/IconDisc';
 import { Row } from '@/components/Row';
 import { Figure } from '@/components/Stat';
 import { Touchable } from '@/components/Touchable';
@@ -133,6 +136,24 @@ export function ProductOptionsSkeleton(): ReactElement {
   );
 }
 
+/** Takes the options' space when the prices cannot be loaded. */
+export function ProductOptionsNotice({
+  icon,
+  message,
+}: {
+  icon: LucideIcon;
+  message: string;
+}): ReactElement {
+  return (
+    <Card shape="row" style={styles.notice}>
+      <IconDisc icon={icon} color={colors.warning} />
+      <AppText role="status" align="center">
+        {message}
+      </AppText>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   options: { gap: spacing.sm, marginTop: spacing.xs },
   option: {
@@ -148,6 +169,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, 0.07) },
+  notice: {
+    minHeight: 2 * OPTION_HEIGHT + spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   details: { flex: 1 },
   badge: {
     position: 'absolute',

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { navigateBack } from '@/components/navigation';
+import { spacing } from '@/constants/theme';
 import { useEntitlement } from '@/hooks/use-entitlement';
 import type { StoreProduct } from '@/lib/services/billing';
 import type { PurchaseOutcome } from '@/lib/stores/purchase-actions';
@@ -45,10 +47,12 @@ export function PurchaseAction({
         isLoading={isBusy}
         onPress={onPurchase}
       />
-      <AppText variant="caption" align="center">
+      <AppText variant="caption" align="center" style={styles.terms}>
         {isTrialUsed && `${t('paywall.trialUsed')} `}
         {t(hasTrial ? 'paywall.trialTerms' : 'paywall.paidTerms', { price })}
       </AppText>
     </>
   );
 }
+
+const styles = StyleSheet.create({ terms: { marginBottom: -spacing.sm } });

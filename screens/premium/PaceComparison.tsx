@@ -3,11 +3,10 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
-import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { Figure } from '@/components/Stat';
 import { colors, spacing } from '@/constants/theme';
@@ -18,6 +17,14 @@ import type {
   PaceCategory,
   PacePair,
 } from '@/lib/domain/premium/pace-comparison';
+
+import { LabeledBar } from './LabeledBar';
+
+// Paces differ by a few percent, which bars that start at zero would not show.
+const BAR_DIFFERENCE_GAIN = 5;
+const MIN_BAR_RATIO = 0.3;
+/** On a narrower screen, the chip does not fit beside the large figure. */
+const MIN_LARGE_FIGURE_WIDTH = 375;
 
 function PaceChangeChip({ baselinePace, currentPace }: PacePair): ReactElement {
   const { t } = useTranslation();
@@ -40,50 +47,28 @@ function PaceChangeChip({ baselinePace, currentPace }: PacePair): ReactElement {
   );
 }
 
-interface LabeledBarProps {
-  label: string;
-  value: string;
-  /** From 0 to 1. */
-  progress: number;
-  color?: string;
-  trackColor?: string;
-}
-
-export function LabeledBar({ label, value, ...barProps }: LabeledBarProps): ReactElement {
-  return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.bar}>
-      <Row isSpread>
-        <AppText variant="caption" style={styles.text}>
-          {label}
-        </AppText>
-        <AppText variant="captionStrong" isTabular>
-          {value}
-        </AppText>
-      </Row>
-      <ProgressBar {...barProps} />
-    </View>
-  );
-}
-
 interface PaceComparisonProps extends PacePair {
   baselineLabel: string;
   currentLabel: string;
 }
 
-/** The current pace with its change, over one bar per period. A bar's length is the speed. */
+/** The current pace with its change, over one bar per period. The faster bar is longer. */
 export function PaceComparison({
   baselineLabel,
   currentLabel,
   ...paces
 }: PaceComparisonProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_FIGURE_WIDTH;
   const { baselinePace, currentPace } = paces;
   const fastestPace = Math.min(baselinePace, currentPace);
+  const getBarRatio = (pace: number): number =>
+    Math.max(MIN_BAR_RATIO, 1 - BAR_DIFFERENCE_GAIN * (1 - fastestPace / pace));
   return (
     <>
       <Row isSpread isWrapping gap={spacing.xs}>
         <Figure
-          variant="largeFigure"
+          variant={isNarrow ? 'figure' : 'largeFigure'}
           value={formatPace(currentPace)}
           unit={t('common.units.pace')}
         />
@@ -92,15 +77,13 @@ export function PaceComparison({
       <LabeledBar
         label={currentLabel}
         value={formatPace(currentPace)}
-        progress={fastestPace / currentPace}
-        trackColor={colors.transparent}
+        progress={getBarRatio(currentPace)}
       />
       <LabeledBar
         label={baselineLabel}
         value={formatPace(baselinePace)}
-        progress={fastestPace / baselinePace}
+        progress={getBarRatio(baselinePace)}
         color={colors.muted}
-        trackColor={colors.transparent}
       />
     </>
   );
@@ -152,8 +135,6 @@ export function CategoryComparisonRow({
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 6 },
-  text: { flexShrink: 1 },
   categoryRow: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
   categoryText: { flexGrow: 1 },
 });
