@@ -28,12 +28,16 @@ export default defineConfig({
     baseURL: getPreviewUrl(getStack(process.env.RUNNING_STACK ?? 'test')),
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
     hasTouch: true,
     locale: 'pt-BR',
     timezoneId: TIME_ZONE,
     colorScheme: 'dark',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    },
   },
 });

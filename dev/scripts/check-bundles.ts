@@ -1,5 +1,5 @@
 // Exports the production bundles, and fails if one holds a module from dev/ or is too large.
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -33,7 +33,7 @@ function checkBundle(platform: string, bundlePath: string): void {
   if (problems.length > 0) process.exitCode = 1;
 }
 
-execFileSync(
+const { status } = spawnSync(
   process.execPath,
   [
     require.resolve('expo/bin/cli'),
@@ -42,6 +42,7 @@ execFileSync(
   ],
   { stdio: ['ignore', 'ignore', 'inherit'], env: { ...process.env, ...OFFLINE_ENVIRONMENT } },
 );
+if (status !== 0) process.exit(1);
 
 const { fileMetadata } = readJson(path.join(OUTPUT_DIRECTORY, 'metadata.json')) as ExportMetadata;
 for (const platform of PLATFORMS) {

@@ -19,6 +19,8 @@ const stack = getStack(process.env.RUNNING_STACK ?? 'test');
 const SMALL_PHONE = { width: 360, height: 640, insets: { top: 24, bottom: 0 } };
 const NOTCHED_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 
+const TEXT_SCALE = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1);
+const SCREENSHOT_DIRECTORY = TEXT_SCALE === 1 ? 'screenshots' : `screenshots/text-${TEXT_SCALE}`;
 const STARTUP_TIMEOUT_MS = 120_000;
 
 // Notices about the browser preview that a phone never prints.
@@ -45,6 +47,14 @@ function collectConsoleProblems(page) {
     }
   });
   return problems;
+}
+
+/** Runs in the page. Imitates a phone's text size setting, with AppText's limit for large text. */
+function scaleText(scale) {
+  for (const element of document.querySelectorAll('div[dir=auto], h1, h2, input, textarea')) {
+    const isLarge = parseFloat(getComputedStyle(element).fontSize) >= 22;
+    element.style.zoom = isLarge ? Math.min(scale, 1.15) : scale;
+  }
 }
 
 /** `records` replace the persona's records of the same id. `routes` are encoded, by run id. */
@@ -124,7 +134,10 @@ async function createAppDriver(page) {
   async function capture(name) {
     for (const phone of [SMALL_PHONE, NOTCHED_PHONE]) {
       await emulatePhone(phone);
-      await captureSettledFrame(`screenshots/${name}-${phone.width}x${phone.height}.png`);
+      if (TEXT_SCALE !== 1) await page.evaluate(scaleText, TEXT_SCALE);
+      await captureSettledFrame(
+        `${SCREENSHOT_DIRECTORY}/${name}-${phone.width}x${phone.height}.png`,
+      );
     }
   }
 
