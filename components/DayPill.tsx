@@ -23,7 +23,7 @@ interface DayPillProps {
   isSelected: boolean;
   isToday: boolean;
   isDimmed?: boolean;
-  onPress: () => void;
+  onSelect: (date: CalendarDate) => void;
 }
 
 /** One day of a week strip. It fills the width of its parent. */
@@ -33,7 +33,7 @@ export function DayPill({
   isSelected,
   isToday,
   isDimmed = false,
-  onPress,
+  onSelect,
 }: DayPillProps): ReactElement {
   const { t } = useTranslation();
   const category = progress ? getWorkoutCategory(progress.workout) : 'rest';
@@ -51,7 +51,7 @@ export function DayPill({
       aria-checked={isSelected}
       aria-label={label.filter(Boolean).join(', ')}
       hasHaptics
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       style={[
         styles.pill,
         isToday && styles.today,

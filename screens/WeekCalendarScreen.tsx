@@ -9,6 +9,7 @@ import { getNotices, type Notice } from '@/lib/domain/adaptation/notices';
 import { isPlanFinished, type PlanState } from '@/lib/domain/plan-changes/plan-state';
 import { getPlanWeek } from '@/lib/domain/plan/schedule';
 
+import { SessionExpiredBanner } from './account/SessionExpiredBanner';
 import { HomeHeader } from './home/HomeHeader';
 import { NoticeCard } from './home/NoticeCard';
 import { PlanCalendar } from './home/PlanCalendar';
@@ -44,9 +45,10 @@ function ActivePlan({ state, hasDraft }: { state: PlanState; hasDraft: boolean }
       {renderNotices(true)}
       {isFirstWeek && <InjuryWarning plan={state.plan} />}
       {/* The key moves the selection to the new day at midnight. */}
-      <PlanCalendar key={`${state.plan.id}:${state.today}`} state={state} />
-      {hasDraft && <PlanStatusCard status="replacementDraft" />}
-      {renderNotices(false)}
+      <PlanCalendar key={`${state.plan.id}:${state.today}`} state={state}>
+        {hasDraft && <PlanStatusCard status="replacementDraft" />}
+        {renderNotices(false)}
+      </PlanCalendar>
       {!isFirstWeek && <InjuryWarning plan={state.plan} />}
       <ReminderPrompt />
     </>
@@ -58,6 +60,7 @@ export function WeekCalendarScreen(): ReactElement {
   const hasDraft = useDraftPlan() !== undefined;
   return (
     <Screen isTab header={<HomeHeader />}>
+      <SessionExpiredBanner />
       {state ? (
         <ActivePlan state={state} hasDraft={hasDraft} />
       ) : (

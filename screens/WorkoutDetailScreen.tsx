@@ -13,14 +13,16 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
 import { WorkoutStatusChip } from '@/components/WorkoutStatusBadge';
 import { colors, spacing } from '@/constants/theme';
-import { getWorkoutPurpose, getWorkoutTitle } from '@/constants/workout-text';
+import { getWorkoutPurpose } from '@/constants/workout-text';
 import { usePlanState } from '@/hooks/use-plan-state';
 import { getWorkoutAdjustments, isWorkoutEased } from '@/lib/domain/adaptation/adjustment-log';
 import { capitalizeFirst } from '@/lib/domain/format';
 import { formatDate } from '@/lib/domain/format-date';
 import { findProgress } from '@/lib/domain/plan-changes/plan-state';
 
+import { getAdjustmentAppearance } from './plan/adjustment-appearance';
 import { AdjustmentList } from './plan/AdjustmentList';
+import { getWorkoutHeadline } from './plan/plan-text';
 import { Glossary } from './workout/Glossary';
 import { RaceTips } from './workout/RaceTips';
 import { SegmentList } from './workout/SegmentList';
@@ -46,12 +48,15 @@ function WorkoutNotFound(): ReactElement {
 }
 
 export function WorkoutDetailScreen(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const state = usePlanState();
   const progress = state && findProgress(state, id);
   if (!progress) return <WorkoutNotFound />;
 
   const { workout, status } = progress;
+  const adjustments = status === 'planned' ? getWorkoutAdjustments(state, id) : [];
+  const lastAdjustment = adjustments.at(-1);
   return (
     <Screen
       header={<ScreenHeader title={capitalizeFirst(formatDate(workout.date, 'medium'))} />}
@@ -64,18 +69,23 @@ export function WorkoutDetailScreen(): ReactElement {
       </Row>
       <View style={styles.introduction}>
         <AppText role="heading" variant="largeTitle">
-          {getWorkoutTitle(workout)}
+          {getWorkoutHeadline(workout)}
         </AppText>
         <AppText color={colors.textSecondary}>{getWorkoutPurpose(workout)}</AppText>
+        {lastAdjustment && (
+          <AppText variant="caption" color={colors.accent}>
+            {t('adaptation.explanation', {
+              reason: getAdjustmentAppearance(lastAdjustment).reason,
+            })}
+          </AppText>
+        )}
       </View>
       <WorkoutOutcome state={state} progress={progress} />
       <Card>
         <WorkoutStats workout={workout} />
       </Card>
       <SegmentList workout={workout} />
-      {status === 'planned' && (
-        <AdjustmentList state={state} adjustments={getWorkoutAdjustments(state, id)} />
-      )}
+      <AdjustmentList state={state} adjustments={adjustments} />
       {status === 'planned' && workout.isRace && <RaceTips plan={state.plan} />}
       <Glossary workout={workout} level={state.plan.profile.level} />
       <WorkoutOptions state={state} progress={progress} />

@@ -4,6 +4,7 @@ export const adaptation = {
   applied: 'Plano ajustado',
   newPlan: 'Criar plano novo',
   historyTitle: 'Ajustes no plano',
+  explanation: 'Ajustamos este treino. {{reason}}',
   datedReason: '{{date}} · {{reason}}',
   undoAdjustment: 'Desfazer: {{title}}',
   adjustments: {
@@ -23,7 +24,7 @@ export const adaptation = {
     pain: { title: 'Semana leve', reason: 'A mesma dor apareceu em duas corridas seguidas.' },
     pause: {
       title: 'Volta gradual',
-      reason: 'O corpo precisa se readaptar depois de dias parado.',
+      reason: 'O corpo precisa se readaptar depois de dias sem treinar.',
     },
   },
   intensityMessage: '{{reason}} A intensidade agora é {{factor}}.',
@@ -44,7 +45,7 @@ export const adaptation = {
   },
   absence: {
     title: '{{count}} dias sem correr',
-    message: 'Acontece. Em vez de repor os treinos, volte com menos volume ou recomece do zero.',
+    message: 'Acontece. Em vez de repor os treinos, volte com menos volume ou peça outro plano.',
     easeReturn: 'Voltar aos poucos',
   },
   missed: {
@@ -58,8 +59,8 @@ export const adaptation = {
   },
   premium: {
     title: 'Ajuste automático',
-    upsell: 'No Premium, o ritmo dos treinos fortes acompanha o seu cansaço e a sua evolução',
-    active: 'Ligado: o ritmo dos treinos fortes acompanha o seu cansaço e a sua evolução',
-    link: 'No Premium, o ajuste é automático',
+    upsell: 'No Premium, os ritmos acompanham o seu cansaço e a sua evolução',
+    active: 'Ligado: os ritmos acompanham o seu cansaço e a sua evolução',
+    link: 'Automático no Premium',
   },
 } as const;

@@ -37,7 +37,7 @@ export const plan = {
       skipped_zero: 'Nenhum treino fica de fora',
       skipped_one: '1 treino fica de fora',
       skipped_other: '{{count}} treinos ficam de fora',
-      returnDate: 'Você volta em {{date}}',
+      returnDate: 'Volta: {{date}}',
       unchangedReturn: 'Os treinos seguintes ficam como estão.',
       shortReturn: 'O primeiro treino da volta vira uma rodagem leve.',
       longReturn: 'Primeiro com metade do volume, depois com três quartos, sempre leve.',

@@ -1,5 +1,7 @@
 export const workout = {
   statuses: { planned: 'Planejado', done: 'Concluído', skipped: 'Pulado', missed: 'Perdido' },
+  easyHeadline: '{{distance}} leves',
+  longHeadline: '{{distance}} sem pressa',
   intensity: 'Intensidade {{factor}}',
   eased: 'Aliviado',
   hardPace: 'Ritmo forte',
@@ -18,7 +20,7 @@ export const workout = {
   logManually: 'Registrar manualmente',
   logManuallyDescription: 'Correu sem o celular? Informe distância e tempo',
   ease: 'Deixar mais leve',
-  easeDescription: 'Troca por uma versão curta e tranquila',
+  easeDescription: 'Vira uma versão mais curta',
   easeDone: 'Treino aliviado',
   startsLater: 'Você poderá iniciar este treino a partir de {{date}}.',
   missedMessage: 'Este treino ficou para trás. Não precisa repor: siga com o próximo.',

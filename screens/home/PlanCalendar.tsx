@@ -1,5 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -16,8 +16,14 @@ import { WeekNavigator } from './WeekNavigator';
 import { WeekStrip } from './WeekStrip';
 import { WeekSummaryCard } from './WeekSummaryCard';
 
+interface PlanCalendarProps {
+  state: PlanState;
+  /** Shown under the selected day. */
+  children: ReactNode;
+}
+
 /** The selected week and day. It opens on today, or on the first workout before the plan starts. */
-export function PlanCalendar({ state }: { state: PlanState }): ReactElement {
+export function PlanCalendar({ state, children }: PlanCalendarProps): ReactElement {
   const { t } = useTranslation();
   const { startDate } = state.plan;
   const daysUntilStart = countDaysBetween(state.today, startDate);
@@ -43,6 +49,7 @@ export function PlanCalendar({ state }: { state: PlanState }): ReactElement {
       <WeekNavigator {...selection} />
       <WeekStrip {...selection} />
       <SelectedDay state={state} date={selectedDate} />
+      {children}
       {isPlanWeek(week) && <WeekSummaryCard state={state} week={week} />}
       {hasStarted && <QuickLinks />}
     </>

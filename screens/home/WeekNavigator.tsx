@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import { t } from '@/constants/i18n';
@@ -32,6 +32,27 @@ function describeCountdown(state: PlanState): string {
     : t('home.week.endCountdown', {
         count: countDaysBetween(state.today, getPlanEndDate(state.plan.startDate)),
       });
+}
+
+interface WeekArrowProps {
+  icon: LucideIcon;
+  label: string;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+function WeekArrow({ icon: Icon, label, isDisabled, onPress }: WeekArrowProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      hasHaptics
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon size={22} color={isDisabled ? colors.muted : colors.text} />
+    </Touchable>
+  );
 }
 
 export function WeekNavigator({ state, selectedDate, onSelectDate }: WeekSelection): ReactElement {
@@ -62,24 +83,22 @@ export function WeekNavigator({ state, selectedDate, onSelectDate }: WeekSelecti
         <Touchable
           aria-label={t('home.week.backToToday')}
           onPress={() => showWeek(currentWeek)}
-          style={styles.todayButton}
+          style={styles.button}
         >
           <AppText variant="captionStrong" color={colors.accent}>
             {t('home.day.today')}
           </AppText>
         </Touchable>
       )}
-      <IconButton
+      <WeekArrow
         icon={ChevronLeft}
         label={t('home.week.previous')}
-        backgroundColor={colors.transparent}
         isDisabled={week <= 1}
         onPress={() => showWeek(week - 1)}
       />
-      <IconButton
+      <WeekArrow
         icon={ChevronRight}
         label={t('home.week.next')}
-        backgroundColor={colors.transparent}
         isDisabled={week >= PLAN_WEEK_COUNT}
         onPress={() => showWeek(week + 1)}
       />
@@ -90,7 +109,7 @@ export function WeekNavigator({ state, selectedDate, onSelectDate }: WeekSelecti
 const styles = StyleSheet.create({
   row: { marginRight: -spacing.sm, marginBottom: -spacing.xs },
   text: { flex: 1 },
-  todayButton: {
+  button: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',

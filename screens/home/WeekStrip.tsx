@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, use } from 'react';
+import { createContext, memo, type ReactElement, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CalendarProvider, type DateData, WeekCalendar } from 'react-native-calendars';
 
@@ -11,6 +11,8 @@ import { getPlanWeek } from '@/lib/domain/plan/schedule';
 import type { CalendarDate } from '@/types/primitives';
 
 const CALENDAR_THEME = { calendarBackground: colors.background };
+
+const MemoizedDayPill = memo(DayPill);
 
 export interface WeekSelection {
   state: PlanState;
@@ -28,17 +30,17 @@ function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | nu
   const date = dateData.dateString;
   const week = getPlanWeek(state.plan.startDate, date);
   const weekDistance = Math.abs(week - getPlanWeek(state.plan.startDate, selectedDate));
-  // The calendar mounts five weeks on each side, and a swipe reveals only one.
-  if (weekDistance > 1) return null;
+  // The calendar mounts five weeks on each side; outside the plan only the adjacent ones are drawn.
+  if (weekDistance > 1 && !isPlanWeek(week)) return null;
   return (
     <View aria-hidden={weekDistance > 0} style={styles.day}>
-      <DayPill
+      <MemoizedDayPill
         date={date}
         progress={getDayProgress(state, date)[0]}
         isSelected={date === selectedDate}
         isToday={date === state.today}
         isDimmed={!isPlanWeek(week)}
-        onPress={() => onSelectDate(date)}
+        onSelect={onSelectDate}
       />
     </View>
   );

@@ -12,10 +12,10 @@ import { Touchable } from '@/components/Touchable';
 import { WorkoutStatusChip } from '@/components/WorkoutStatusBadge';
 import { colors, spacing } from '@/constants/theme';
 import { getWorkoutCategory, WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
-import { getWorkoutTitle } from '@/constants/workout-text';
 import { isWorkoutEased } from '@/lib/domain/adaptation/adjustment-log';
 import { formatDate } from '@/lib/domain/format-date';
 
+import { getWorkoutHeadline } from '../plan/plan-text';
 import { UndoSkipButton } from '../workout/UndoSkipButton';
 import { openRun, openWorkout, startWorkout } from '../workout/workout-routes';
 import { AdjustmentChip, CategoryChip } from '../workout/WorkoutChips';
@@ -29,7 +29,7 @@ function WorkoutCardBody({ state, progress }: WorkoutSectionProps): ReactElement
   if (status === 'skipped') {
     return (
       <AppText color={colors.textSecondary}>
-        {t('workout.skipReason', { reason: workout.skipReason })}
+        {t('workout.skipReason', { reason: workout.skipReason ?? '' })}
       </AppText>
     );
   }
@@ -100,7 +100,7 @@ export function WorkoutCard({ state, progress }: WorkoutSectionProps): ReactElem
         </Row>
         <Row>
           <AppText variant="title" style={styles.title}>
-            {getWorkoutTitle(workout)}
+            {getWorkoutHeadline(workout)}
           </AppText>
           <ChevronRight size={20} color={colors.textSecondary} />
         </Row>

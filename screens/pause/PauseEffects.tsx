@@ -21,7 +21,7 @@ interface PauseEffectsProps {
 export function PauseEffects({ state, period }: PauseEffectsProps): ReactElement {
   const { t } = useTranslation();
   const { skippedWorkoutIds, easings } = getPauseEffects(state, period);
-  const returnDate = formatDate(addDays(period.endDate, 1), 'short');
+  const returnDate = formatDate(addDays(period.endDate, 1), 'medium');
   const easedReturnKey = isLongBreak(period) ? 'longReturn' : 'shortReturn';
   const endDate = formatDate(getPlanEndDate(state.plan.startDate), 'dayMonth');
   return (

@@ -47,7 +47,7 @@ export function MoveSheet({ state, workout, isVisible, onClose }: WorkoutSheetPr
               isSelected={date === selectedDate}
               isToday={date === state.today}
               isDimmed={checkMove(date).verdict === 'refusal'}
-              onPress={() => setSelectedDate(date)}
+              onSelect={setSelectedDate}
             />
           </View>
         ))}

@@ -31,7 +31,7 @@ export function WorkoutOutcome({ state, progress }: WorkoutSectionProps): ReactE
     );
   }
   if (status === 'skipped') {
-    const message = t('workout.skipReason', { reason: workout.skipReason });
+    const message = t('workout.skipReason', { reason: workout.skipReason ?? '' });
     return <Banner icon={SkipForward} color={colors.textSecondary} message={message} />;
   }
   if (status === 'missed') {

@@ -14,7 +14,7 @@ import {
   getTotalDurationS,
   isHardWorkout,
 } from '@/lib/domain/plan/segments';
-import type { Workout } from '@/types/plan';
+import type { Segment, Workout } from '@/types/plan';
 import type { Run } from '@/types/run';
 
 function getIntensityStat(workout: Workout, isPacePreferred: boolean): StatProps {
@@ -28,6 +28,28 @@ function getIntensityStat(workout: Workout, isPacePreferred: boolean): StatProps
     value: formatPace(getMidPace(mainSegment)),
     unit: t('common.units.pace'),
   };
+}
+
+/** A continuous run has no steps to chart, so it is drawn as one block per kilometre. */
+function splitByKilometre(segment: Segment, distanceM: number): Segment[] {
+  return Array.from({ length: Math.ceil(distanceM / 1000) }, (_, index) => ({
+    ...segment,
+    distanceM: Math.min(1000, distanceM - index * 1000),
+  }));
+}
+
+function WorkoutChart({ workout }: { workout: Workout }): ReactElement {
+  const category = getWorkoutCategory(workout);
+  const [first] = workout.segments;
+  return workout.segments.length === 1 && first?.distanceM ? (
+    <SegmentChart
+      segments={splitByKilometre(first, first.distanceM)}
+      category={category}
+      height={24}
+    />
+  ) : (
+    <SegmentChart segments={getTargetSegments(workout)} category={category} height={48} />
+  );
 }
 
 interface WorkoutStatsProps {
@@ -47,7 +69,7 @@ export function WorkoutStats({
   const minutes = formatNumber(getTotalDurationS(segments) / 60);
   return (
     <>
-      <SegmentChart segments={segments} category={getWorkoutCategory(workout)} height={48} />
+      <WorkoutChart workout={workout} />
       <StatRow
         stats={[
           { label: t('common.metrics.distance'), value: distance, unit: t('common.units.km') },

@@ -134,7 +134,7 @@ export function getPauseEffects(
   return { skippedWorkoutIds, easings: getReturnEasings(state, period) };
 }
 
-/** The days since the last run or pause, when they are a long break with a missed workout. */
+/** The days since the last run or pause, when they are a long break that holds a workout. */
 export function findAbsence(state: PlanState): PausePeriod | null {
   const activityDates = [
     addDays(state.plan.startDate, -1),
@@ -145,8 +145,8 @@ export function findAbsence(state: PlanState): PausePeriod | null {
   ];
   const lastActivityDate = activityDates.reduce((a, b) => (a > b ? a : b));
   const period = { startDate: addDays(lastActivityDate, 1), endDate: addDays(state.today, -1) };
-  const hasMissedWorkout = state.progress.some(
-    ({ status, workout }) => status === 'missed' && isInPeriod(period, workout.date),
+  const hasUnrunWorkout = state.progress.some(
+    ({ status, workout }) => status !== 'done' && isInPeriod(period, workout.date),
   );
-  return hasMissedWorkout && isLongBreak(period) ? period : null;
+  return hasUnrunWorkout && isLongBreak(period) ? period : null;
 }
