@@ -14,6 +14,8 @@ import { Card } from './Card';
 import { Row } from './Row';
 
 const MAX_BAR_HEIGHT = 104;
+/** Below this, whole kilometres would make growth of 10% look far steeper. */
+const MIN_VOLUME_SHOWN_WHOLE_M = 15_000;
 /** From the bottom of a bar to its top. */
 const STACKED_CATEGORIES = ['easy', 'fartlek', 'intervals', 'long', 'race'] as const;
 
@@ -27,6 +29,7 @@ interface WeekBarProps {
 function WeekBar({ week, workouts, maxVolumeM, currentWeek }: WeekBarProps): ReactElement {
   const { t } = useTranslation();
   const volumeM = getVolumeM(workouts);
+  const hasFraction = maxVolumeM < MIN_VOLUME_SHOWN_WHOLE_M;
   const isCurrent = week === currentWeek;
   const isDimmed = currentWeek !== undefined && !isCurrent;
   const blocks = STACKED_CATEGORIES.map((category) => ({
@@ -45,11 +48,13 @@ function WeekBar({ week, workouts, maxVolumeM, currentWeek }: WeekBarProps): Rea
     >
       {workouts.some(({ isRace }) => isRace) && <Flag size={14} color={colors.accent} />}
       <AppText
-        variant="captionStrong"
-        color={isDimmed ? colors.textSecondary : undefined}
+        variant={hasFraction ? 'micro' : 'captionStrong'}
+        color={isDimmed ? colors.textSecondary : colors.text}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         isTabular
       >
-        {formatKm(volumeM, 0)}
+        {formatKm(volumeM, hasFraction ? 1 : 0)}
       </AppText>
       <View
         style={[

@@ -21,7 +21,7 @@ export const planCreation = {
       'A semana 1 só tem treinos leves. Dor no peito ou no osso pede avaliação médica antes de você começar.',
   },
   generating: {
-    title: 'Montando o seu plano',
+    title: 'Montando seu plano',
     message: 'Ajustando 8 semanas à sua rotina. Leva só alguns segundos.',
     tipLabel: 'Dica',
     tips: [
@@ -69,7 +69,7 @@ export const planCreation = {
   overview: {
     sources: { ai: 'Criado por IA para você', template: 'Plano básico' },
     title: '{{goal}} em 8 semanas',
-    baseTitle: '{{goal}}: 8 semanas de base',
+    baseTitle: 'Base para {{goal}}',
     dates: '{{start}} a {{end}}',
     workoutCount: 'Treinos',
     totalDistance: 'No total',
@@ -113,7 +113,7 @@ export const planCreation = {
     notReady: {
       title: 'A meta pede mais de 8 semanas',
       message:
-        'Subindo a carga com segurança, o seu maior treino chega a {{peak}} e as semanas ainda ficam curtas para uma prova de {{race}}. Este plano cria a base e termina sem prova; a meta fica para o próximo.',
+        'Não dá para chegar a {{race}} com segurança. Este plano vai até {{peak}} e termina sem prova; a meta fica para o próximo.',
     },
     outcomes: {
       ready: 'Com esta mudança, a prova fica ao seu alcance:',
@@ -149,7 +149,7 @@ export const planCreation = {
     age: {
       title: '{{age}} anos',
       unchanged: 'A sua idade não pede ritmos mais suaves nem descanso extra.',
-      runWalk: 'O trote e a caminhada seguem o seu fôlego, em qualquer idade.',
+      runWalk: 'O plano conta com um trote mais suave, porque o fôlego máximo cai com a idade.',
       measured: 'O seu tempo de prova já mostra a sua forma, sem desconto pela idade.',
       slower: 'Os ritmos ficam mais suaves, porque o fôlego máximo cai com a idade.',
       singleHard: 'Há no máximo um treino forte por semana, para dar tempo de recuperar.',

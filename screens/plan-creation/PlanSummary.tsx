@@ -46,12 +46,16 @@ export function PlanSummary({ plan, workouts }: PlanWithWorkouts): ReactElement 
           unit,
         },
   ];
-  const titleKey = plan.readiness === 'notReady' ? 'baseTitle' : 'title';
+  const goal = t(`common.goals.${plan.goal}`);
+  const title =
+    plan.readiness === 'notReady'
+      ? t('planCreation.overview.baseTitle', { goal: goal.toLowerCase() })
+      : t('planCreation.overview.title', { goal });
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
         <AppText role="heading" variant="title">
-          {t(`planCreation.overview.${titleKey}`, { goal: t(`common.goals.${plan.goal}`) })}
+          {title}
         </AppText>
         <AppText color={colors.textSecondary}>
           {t('planCreation.overview.dates', {

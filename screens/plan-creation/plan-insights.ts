@@ -66,8 +66,8 @@ function describeAge(profile: TrainingProfile): string {
   if (goal === 'marathon' && age < MIN_MARATHON_AGE) {
     return t('planCreation.insights.age.minorMarathon');
   }
-  if (needsRunWalk(profile)) return t('planCreation.insights.age.runWalk');
   if (getAgeVdotRatio(age) === 1) return t('planCreation.insights.age.unchanged');
+  if (needsRunWalk(profile)) return t('planCreation.insights.age.runWalk');
   const paces = t(`planCreation.insights.age.${recentRace ? 'measured' : 'slower'}`);
   return age >= SINGLE_HARD_WORKOUT_AGE
     ? `${paces} ${t('planCreation.insights.age.singleHard')}`

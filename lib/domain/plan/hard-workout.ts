@@ -41,7 +41,7 @@ const MIN_INTERVALS_REPEAT_S: Record<PaceZone, number> = { threshold: 120, inter
 /** Repeats give way to the warm-up and cool-down until these have a fair share of the workout. */
 const PREFERRED_EASY_SHARE = 0.4;
 const WARMUP_SHARE = 0.55;
-const WARMUP_STEP_S = 300;
+const ROUND_WARMUP_STEP_S = 300;
 
 function createWorkSegment(interval: WorkInterval, pace: PaceRange): Segment {
   const amount = Number.parseInt(interval, 10);
@@ -62,7 +62,8 @@ function getEasyTimeS(repeats: readonly Segment[], size: WorkoutSize, easy: Pace
 }
 
 function addWarmupAndCooldown(repeats: Segment[], easyTimeS: number, easy: PaceRange): Segment[] {
-  const warmupS = Math.round((easyTimeS * WARMUP_SHARE) / WARMUP_STEP_S) * WARMUP_STEP_S;
+  const stepS = easyTimeS >= 3 * ROUND_WARMUP_STEP_S ? ROUND_WARMUP_STEP_S : 60;
+  const warmupS = Math.round((easyTimeS * WARMUP_SHARE) / stepS) * stepS;
   return [
     createTimedSegment('warmup', warmupS, easy),
     ...repeats,

@@ -9,7 +9,9 @@ import type { PaceRange } from './workout-sizes';
 export type TrainingPaces = Record<'easy' | 'jog' | 'threshold' | 'interval', PaceRange>;
 
 export const WALK_PACE: PaceRange = { paceMinSec: WALK_PACE_MIN_SEC, paceMaxSec: 750 };
-const BEGINNER_JOG_PACE: PaceRange = { paceMinSec: 480, paceMaxSec: 540 };
+const BEGINNER_JOG_FAST_SEC = 480;
+/** 30 s/km for each tenth of VO2max that age takes. */
+const BEGINNER_AGE_SLOWDOWN_SEC = 300;
 
 const MIN_VDOT = 20;
 const MAX_VDOT = 85;
@@ -70,5 +72,8 @@ export function getVdotPaces(vdot: number): TrainingPaces {
 
 export function getTrainingPaces(profile: TrainingProfile): TrainingPaces {
   const paces = getVdotPaces(getVdot(profile));
-  return needsRunWalk(profile) ? { ...paces, easy: BEGINNER_JOG_PACE } : paces;
+  if (!needsRunWalk(profile)) return paces;
+  const fastSec =
+    BEGINNER_JOG_FAST_SEC + BEGINNER_AGE_SLOWDOWN_SEC * (1 - getAgeVdotRatio(profile.age));
+  return { ...paces, easy: createRunningPaceRange(fastSec, fastSec + JOG_RANGE_SEC) };
 }

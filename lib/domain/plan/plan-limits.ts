@@ -7,7 +7,7 @@ import { hasInjury, needsRunWalk } from './health-conditions';
 
 export const RECOVERY_WEEK = 4;
 export const RACE_WEEK = PLAN_WEEK_COUNT;
-export const MARATHON_TAPER_WEEK = 7;
+const MARATHON_TAPER_WEEK = 7;
 
 /** For a week over the previous one, and for a run over the longest of the previous weeks. */
 export const MAX_GROWTH_RATIO = 1.1;

@@ -34,8 +34,8 @@ export interface SupportingBudget {
 }
 
 /** A hard workout gets at least this much time when the week has room. */
-const PREFERRED_HARD_WORKOUT_S = 1200;
-const MIN_STEPS_PER_EASY_RUN = 6;
+const PREFERRED_HARD_WORKOUT_S = 1080;
+const MIN_STEPS_PER_EASY_RUN = 8;
 
 function createEasySegments(
   context: PlanContext,
@@ -65,13 +65,19 @@ function fillSlots(
   const minM = getMinWorkoutM(context, budget.week);
   const maxM = Math.min(budget.maxWorkoutM, context.maxSessionM);
   const maxDurationS = context.profile.sessionMinutes * 60;
-  const preferredHardM = getDistanceAtPaceM(PREFERRED_HARD_WORKOUT_S, context.paces.easy);
+  const preferredHardM = Math.min(
+    maxM,
+    getDistanceAtPaceM(PREFERRED_HARD_WORKOUT_S, context.paces.easy),
+  );
   let remainingM = budget.totalM;
 
   return slots.map((slot, index) => {
     const openSlots = slots.slice(index);
     const shareM = (remainingM * slot.weight) / sumBy(openSlots, ({ weight }) => weight);
-    const availableM = remainingM - minM * (openSlots.length - 1);
+    const reservedM = sumBy(openSlots.slice(1), ({ hardWorkout }) =>
+      hardWorkout && !slot.hardWorkout ? Math.max(minM, preferredHardM) : minM,
+    );
+    const availableM = remainingM - reservedM;
     const createSize = (distanceM: number): WorkoutSize => ({
       maxDistanceM: clampValue(Math.min(distanceM, availableM), minM, Math.max(minM, maxM)),
       maxDurationS,
@@ -101,9 +107,10 @@ export function createSupportingWorkouts(
   slots: readonly WorkoutSlot[],
   budget: SupportingBudget,
 ): PlannedWorkout[] {
-  // Hard workouts and large slots go first: they are the ones that a limit cuts short.
+  // Large slots go first, since a limit can cut them short. Hard workouts go last, since their
+  // warm-up and cool-down can absorb what the rounded easy runs leave.
   const orderedSlots = [...slots].sort(
-    (a, b) => Number(!!b.hardWorkout) - Number(!!a.hardWorkout) || b.weight - a.weight,
+    (a, b) => Number(!!a.hardWorkout) - Number(!!b.hardWorkout) || b.weight - a.weight,
   );
   // The repeats depend on the week's volume, which is known only once the slots are filled.
   const fillWithinWorkLimit = (assumedVolumeM: number): PlannedWorkout[] => {
