@@ -92,13 +92,13 @@ export const runs = {
       negligible: {
         title: 'Guardar esta corrida?',
         message:
-          'Ela tem só {{distanceM}} m em {{duration}}. Se começou sem querer, pode descartar.',
+          'Ela durou {{duration}} e quase não tem distância. Se começou sem querer, pode descartar.',
         confirm: 'Guardar mesmo assim',
       },
       storageFull: {
         title: 'Sem espaço para salvar',
         message:
-          'O celular está cheio. Apague alguns vídeos ou apps e tente de novo: a corrida fica esperando aqui.',
+          'O celular está cheio. Sem fechar o Passada, apague alguns vídeos ou apps e tente de novo: a corrida fica esperando aqui.',
       },
       unexpected: {
         title: 'A corrida ainda não foi salva',

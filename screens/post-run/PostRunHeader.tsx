@@ -37,8 +37,8 @@ function getHeadline(run: Run, workout: Workout | null): Headline {
   if (isNegligibleRun(run)) {
     return { title: t('runs.review.partialTitle'), subtitle: start, isCelebrated: false };
   }
-  // Until a treadmill's distance is entered, it is unknown whether the workout is done.
-  if (!workout || run.distanceM === 0) {
+  // A treadmill's distance changes as it is typed, and the headline must not change with it.
+  if (!workout || run.isTreadmill) {
     return { title: t('runs.review.runDoneTitle'), subtitle: start, isCelebrated: true };
   }
   if (!isWorkoutCompletedBy(workout, run)) {

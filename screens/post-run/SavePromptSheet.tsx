@@ -28,13 +28,14 @@ export function SavePromptSheet(props: SavePromptSheetProps): ReactElement {
   const { prompt, run, onSave, onDiscard, onClose } = props;
   const { t } = useTranslation();
   const isFailure = prompt === 'storageFull' || prompt === 'unexpected';
-  const totals = { distanceM: run.distanceM, duration: formatDuration(run.movingTimeS) };
   // One sheet serves every prompt, because iOS cannot swap two modals in the same render.
   return (
     <BottomSheet
       isVisible
       title={t(`runs.review.prompts.${prompt}.title`)}
-      message={t(`runs.review.prompts.${prompt}.message`, totals)}
+      message={t(`runs.review.prompts.${prompt}.message`, {
+        duration: formatDuration(run.movingTimeS),
+      })}
       onClose={onClose}
     >
       <Button

@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -9,9 +9,6 @@ import type { Route } from '@/types/run';
 
 import { RouteFrame, RouteNotice } from './RouteFrame';
 import { SvgRouteMap } from './SvgRouteMap';
-
-// A native polyline is rebuilt whole on each update, so a live route is redrawn at this interval.
-const LIVE_REDRAW_INTERVAL_MS = 3000;
 
 const RouteContent = memo(function RouteContent(props: {
   route: Route;
@@ -37,17 +34,8 @@ const RouteContent = memo(function RouteContent(props: {
   );
 });
 
-function LiveRouteContent({ route }: { route: Route }): ReactElement {
-  const lastTimestampMs = route.findLast((section) => section.length > 0)?.at(-1)?.timestampMs ?? 0;
-  const [drawn, setDrawn] = useState({ route, lastTimestampMs });
-  if (Math.abs(lastTimestampMs - drawn.lastTimestampMs) >= LIVE_REDRAW_INTERVAL_MS) {
-    // The copy has a new identity even when the tracker appends to the same arrays.
-    setDrawn({ route: [...route], lastTimestampMs });
-  }
-  return <RouteContent route={drawn.route} isLive />;
-}
-
 interface RunRouteProps {
+  /** Each new array redraws the whole route, so change a live one only every few seconds. */
   route: Route;
   isLive?: boolean;
   /** Replaces the default height. */
@@ -58,7 +46,7 @@ interface RunRouteProps {
 export function RunRoute({ route, isLive = false, style }: RunRouteProps): ReactElement {
   return (
     <RouteFrame style={style}>
-      {isLive ? <LiveRouteContent route={route} /> : <RouteContent route={route} isLive={false} />}
+      <RouteContent route={route} isLive={isLive} />
     </RouteFrame>
   );
 }

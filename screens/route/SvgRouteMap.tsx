@@ -6,7 +6,12 @@ import Svg, { Circle, Defs, G, Path, Pattern, RadialGradient, Rect, Stop } from 
 import { AppText } from '@/components/AppText';
 import { EndMarker, KM_MARKER_SIZE, KmMarkerBadge, StartMarker } from '@/components/RouteMarkers';
 import { colors, spacing } from '@/constants/theme';
-import { fitToViewport, formatSvgPath, type PlanePoint } from '@/lib/domain/runs/projection';
+import {
+  fitToViewport,
+  formatSvgPath,
+  measurePlaneDistance,
+  type PlanePoint,
+} from '@/lib/domain/runs/projection';
 import type { RouteMapProps } from '@/lib/services/route-map';
 
 const PADDING = 26;
@@ -26,7 +31,7 @@ function removeOverlaps<Marker extends PlanePoint>(markers: readonly Marker[]): 
   const keptMarkers: Marker[] = [];
   for (const marker of markers) {
     const isClear = keptMarkers.every(
-      ({ x, y }) => Math.hypot(x - marker.x, y - marker.y) >= KM_MARKER_SIZE,
+      (keptMarker) => measurePlaneDistance(keptMarker, marker) >= KM_MARKER_SIZE,
     );
     if (isClear) keptMarkers.push(marker);
   }

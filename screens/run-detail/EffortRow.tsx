@@ -6,7 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import { Figure } from '@/components/Stat';
 import { colors, radii } from '@/constants/theme';
-import { formatDuration, formatKm, formatPace } from '@/lib/domain/format';
+import { describeDistance } from '@/constants/workout-text';
+import { formatDuration, formatPace } from '@/lib/domain/format';
 import { calculatePace } from '@/lib/domain/run-metrics';
 import type { Lap } from '@/types/run';
 
@@ -18,12 +19,11 @@ interface EffortRowProps {
   target?: string;
 }
 
-/** One lap or segment: its distance, time and pace. On a treadmill it has only a time. */
+/** One lap or segment: its distance, time and pace. A segment that was never reached has none. */
 export function EffortRow(props: EffortRowProps): ReactElement {
   const { title, effort, markerColor = colors.muted, verdict, target } = props;
   const { t } = useTranslation();
-  const duration = formatDuration(effort.durationS);
-  const hasDistance = effort.distanceM > 0;
+  const wasRun = effort.durationS > 0;
   return (
     <Row accessible role="group">
       <View style={[styles.marker, { backgroundColor: markerColor }]} />
@@ -36,21 +36,19 @@ export function EffortRow(props: EffortRowProps): ReactElement {
                 {verdict.label}
               </AppText>
             )}
-            <Figure
-              variant="bodyStrong"
-              value={
-                hasDistance
-                  ? formatPace(calculatePace(effort.distanceM, effort.durationS))
-                  : duration
-              }
-              unit={hasDistance ? t('common.units.pace') : undefined}
-            />
+            {wasRun && (
+              <Figure
+                variant="bodyStrong"
+                value={formatPace(calculatePace(effort.distanceM, effort.durationS))}
+                unit={t('common.units.pace')}
+              />
+            )}
           </Row>
         </Row>
-        {hasDistance && (
+        {wasRun && (
           <Row isSpread isWrapping gap={0}>
             <AppText variant="caption" isTabular>
-              {formatKm(effort.distanceM)} {t('common.units.km')} · {duration}
+              {describeDistance(effort.distanceM)} · {formatDuration(effort.durationS)}
             </AppText>
             <AppText variant="caption" isTabular>
               {target}

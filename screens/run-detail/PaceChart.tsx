@@ -5,7 +5,7 @@ import { LineChart } from 'react-native-gifted-charts';
 
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
-import { colors, typography } from '@/constants/theme';
+import { colors, spacing, typography } from '@/constants/theme';
 import { describeDistance } from '@/constants/workout-text';
 import { formatPace } from '@/lib/domain/format';
 import { createPaceSeries } from '@/lib/domain/runs/pace-series';
@@ -15,7 +15,29 @@ import { SectionCard } from './SectionCard';
 
 const PLOT_HEIGHT = 96;
 const Y_AXIS_WIDTH = 40;
-const X_AXIS_RATIOS = [0, 1 / 3, 2 / 3, 1];
+const TICK_INTERVALS_M = [100, 200, 500, 1000, 2000, 3000, 5000, 10_000, 20_000, 50_000];
+const MAX_TICK_COUNT = 4;
+// A label starts at its tick, so the last one needs this share of the axis after it.
+const MIN_LABEL_RATIO = 0.18;
+
+function DistanceAxis({ distanceM }: { distanceM: number }): ReactElement {
+  const labelledM = distanceM * (1 - MIN_LABEL_RATIO);
+  const intervalM =
+    TICK_INTERVALS_M.find((interval) => labelledM / interval < MAX_TICK_COUNT) ?? distanceM;
+  const ticksM = Array.from(
+    { length: Math.floor(labelledM / intervalM) + 1 },
+    (_, index) => index * intervalM,
+  );
+  return (
+    <Row gap={0} style={styles.distanceAxis}>
+      {ticksM.map((tickM) => (
+        <View key={tickM} style={[styles.tick, { width: `${(100 * intervalM) / distanceM}%` }]}>
+          <AppText variant="micro">{tickM === 0 ? 0 : describeDistance(tickM)}</AppText>
+        </View>
+      ))}
+    </Row>
+  );
+}
 
 /** Faster is higher. */
 export function PaceChart({ run, route }: { run: Run; route: Route | null }): ReactElement | null {
@@ -65,13 +87,7 @@ export function PaceChart({ run, route }: { run: Run; route: Route | null }): Re
             yAxisTextStyle={styles.axisLabel}
           />
         )}
-        <Row isSpread style={styles.distanceAxis}>
-          {X_AXIS_RATIOS.map((ratio) => (
-            <AppText key={ratio} variant="micro">
-              {ratio === 0 ? 0 : describeDistance(run.distanceM * ratio)}
-            </AppText>
-          ))}
-        </Row>
+        <DistanceAxis distanceM={run.distanceM} />
       </View>
     </SectionCard>
   );
@@ -81,4 +97,5 @@ const styles = StyleSheet.create({
   chart: { minHeight: PLOT_HEIGHT, pointerEvents: 'none' },
   axisLabel: { ...typography.micro, color: colors.textSecondary },
   distanceAxis: { marginLeft: Y_AXIS_WIDTH },
+  tick: { paddingLeft: spacing.xs, borderLeftWidth: 1, borderColor: colors.track },
 });

@@ -19,7 +19,7 @@ import { THUMBNAIL_SIZE } from '@/lib/domain/runs/route-thumbnail';
 import { SyncStateChip } from '@/screens/runs/SyncStateChip';
 import type { Run } from '@/types/run';
 
-const THUMBNAIL_BOX_SIZE = 56;
+const THUMBNAIL_BOX_SIZE = 52;
 const THUMBNAIL_MARGIN = 22;
 const THUMBNAIL_SPAN = THUMBNAIL_SIZE + 2 * THUMBNAIL_MARGIN;
 const THUMBNAIL_VIEW_BOX = `${-THUMBNAIL_MARGIN} ${-THUMBNAIL_MARGIN} ${THUMBNAIL_SPAN} ${THUMBNAIL_SPAN}`;
@@ -51,35 +51,35 @@ interface RunRowProps {
   hasRecord: boolean;
 }
 
-export const RunRow = memo(function RunRow({ run, hasRecord }: RunRowProps): ReactElement {
+/** What needs attention comes first: the sync state, then a record, then the plain time. */
+function RunStatus({ run, hasRecord }: RunRowProps): ReactElement {
   const { t } = useTranslation();
   const syncState = useRunSyncState(run.id);
+  if (syncState !== 'synced') return <SyncStateChip syncState={syncState} />;
+  if (hasRecord) return <Chip icon={Trophy} label={t('runs.records.chip')} />;
+  return (
+    <AppText variant="caption" isTabular>
+      {formatDuration(run.movingTimeS)}
+    </AppText>
+  );
+}
+
+export const RunRow = memo(function RunRow({ run, hasRecord }: RunRowProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <Card shape="row" onPress={() => router.navigate(`/run/${run.id}`)} style={styles.card}>
       <RunThumbnail run={run} />
       <View style={styles.text}>
-        <Row isSpread gap={spacing.sm}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
-            {getRunAppearance(run).name}
+        <Row isSpread isWrapping gap={spacing.xs} style={styles.titleRow}>
+          <AppText variant="bodyStrong">{getRunAppearance(run).name}</AppText>
+          <RunStatus run={run} hasRecord={hasRecord} />
+        </Row>
+        <Row isWrapping gap={spacing.sm} style={styles.figures}>
+          <Figure variant="heading" value={formatKm(run.distanceM)} unit={t('common.units.km')} />
+          <AppText variant="caption" isTabular style={styles.pace}>
+            {formatPace(run.avgPaceSecPerKm)} {t('common.units.pace')}
           </AppText>
           <AppText variant="caption">{formatDate(run.date, 'weekdayDay')}</AppText>
-        </Row>
-        <Row isSpread isWrapping gap={spacing.xs}>
-          <Row gap={6} style={styles.figures}>
-            <Figure variant="heading" value={formatKm(run.distanceM)} unit={t('common.units.km')} />
-            <AppText variant="caption" isTabular>
-              {formatPace(run.avgPaceSecPerKm)} {t('common.units.pace')}
-            </AppText>
-          </Row>
-          {syncState !== 'synced' ? (
-            <SyncStateChip syncState={syncState} />
-          ) : hasRecord ? (
-            <Chip icon={Trophy} label={t('runs.records.chip')} />
-          ) : (
-            <AppText variant="caption" isTabular>
-              {formatDuration(run.movingTimeS)}
-            </AppText>
-          )}
         </Row>
       </View>
     </Card>
@@ -101,7 +101,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.inset,
   },
-  text: { flex: 1, gap: spacing.xs },
-  name: { flexShrink: 1 },
+  text: { flex: 1, gap: 2 },
+  titleRow: { minHeight: 28, alignContent: 'center' },
+  pace: { flexGrow: 1 },
   figures: { alignItems: 'baseline' },
 });

@@ -26,7 +26,7 @@ function PainField(props: {
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const areaNames = props.painAreas.map((area) => t(`common.bodyAreas.${area}`)).join(', ');
   return (
-    <Card shape="row" style={styles.painCard}>
+    <Card shape="row" style={[styles.painCard, isExpanded && styles.expandedPainCard]}>
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -95,6 +95,7 @@ export function RatingForm({ rating, onChange }: RatingFormProps): ReactElement 
 
 const styles = StyleSheet.create({
   painCard: { gap: 0, padding: 0 },
+  expandedPainCard: { backgroundColor: colors.background },
   painToggle: {
     minHeight: sizes.button,
     flexDirection: 'row',

@@ -1,12 +1,13 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { formatRecordValue } from '@/components/PersonalRecordsCard';
 import { Row } from '@/components/Row';
-import { StatRow } from '@/components/Stat';
+import { Stat } from '@/components/Stat';
 import { colors, spacing } from '@/constants/theme';
 import { getRecordsHeldBy } from '@/lib/domain/runs/personal-records';
 import { useRecordStore } from '@/lib/stores/record-store';
@@ -26,12 +27,22 @@ export function RunRecordsCard({ run, isNew }: { run: Run; isNew: boolean }): Re
           {t(isNew ? 'runs.records.newTitle' : 'runs.records.heldTitle', { count: records.length })}
         </AppText>
       </Row>
-      <StatRow
-        stats={records.map((record) => ({
-          label: t(`runs.records.kinds.${record.kind}`),
-          ...formatRecordValue(record),
-        }))}
-      />
+      <View style={styles.grid}>
+        {records.map((record) => (
+          <View key={record.kind} style={styles.cell}>
+            <Stat
+              variant="heading"
+              label={t(`runs.records.kinds.${record.kind}`)}
+              {...formatRecordValue(record)}
+            />
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  cell: { minWidth: '33%' },
+});

@@ -81,13 +81,13 @@ export function createRunFromRecording(input: RunContext & { recording: RunRecor
       isTreadmill,
     }),
     avgCadenceSpm: recording.avgCadenceSpm === null ? null : Math.round(recording.avgCadenceSpm),
-    laps: recording.laps.slice(0, MAX_LAP_COUNT),
   };
-  // A treadmill gives no distance per segment or per km, so there is no pace to compare.
+  // A treadmill gives no distance per km, lap or segment, so there is no pace to compare.
   if (isTreadmill) return run;
   return {
     ...run,
     splits: recording.splits.slice(0, MAX_SPLIT_COUNT),
+    laps: recording.laps.slice(0, MAX_LAP_COUNT),
     segmentResults: recording.segmentResults.slice(0, MAX_SEGMENT_RESULT_COUNT),
     bestEffortsS: findBestEfforts(recording.route.flat(), { distanceM, movingTimeS }),
     routeThumbnail: createRouteThumbnail(recording.route),

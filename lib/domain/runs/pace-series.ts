@@ -7,7 +7,7 @@ import { interpolateAtDistance, type Progress } from './route-progress';
 const SAMPLE_COUNT = 80;
 const MIN_CHARTED_DISTANCE_M = 300;
 // Over a shorter stretch, GPS noise outweighs the changes of pace.
-const MIN_AVERAGING_DISTANCE_M = 120;
+const MIN_AVERAGING_DISTANCE_M = 150;
 
 const AXIS_STEP_SEC_PER_KM = 30;
 const MIN_AXIS_RANGE_SEC_PER_KM = 90;

@@ -1,28 +1,30 @@
+import { applyOffset, getOffset } from '@/lib/domain/tracking/geometry';
 import type { Coordinate } from '@/types/run';
-
-const METRES_PER_DEGREE = 111_195;
 
 export interface PlanePoint {
   x: number;
   y: number;
 }
 
-export type Projection = (coordinate: Coordinate) => PlanePoint;
+export function measurePlaneDistance(a: PlanePoint, b: PlanePoint): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
+type Projection = (coordinate: Coordinate) => PlanePoint;
 
 /** Metres east (`x`) and south (`y`) of `origin`, accurate over the extent of a run. */
 export function createLocalProjection(origin: Coordinate): Projection {
-  const metresPerDegreeLng = METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
-  return ({ lat, lng }) => ({
-    x: (lng - origin.lng) * metresPerDegreeLng,
-    y: (origin.lat - lat) * METRES_PER_DEGREE,
-  });
+  return (coordinate) => {
+    const { eastM, northM } = getOffset(origin, coordinate);
+    return { x: eastM, y: -northM };
+  };
 }
 
 // A route of a few metres is mostly GPS noise, so the view never zooms in further than this.
 const MIN_EXTENT_M = 150;
 
 /** The centre of the coordinates' bounding box, and its size in degrees and in metres. */
-export interface Bounds {
+interface Bounds {
   center: Coordinate;
   latSpan: number;
   lngSpan: number;
@@ -43,11 +45,11 @@ export function getBounds(coordinates: readonly Coordinate[]): Bounds {
   const project = createLocalProjection(center);
   const widthM = Math.max(2 * project(southEast).x, MIN_EXTENT_M);
   const heightM = Math.max(2 * project(southEast).y, MIN_EXTENT_M);
-  const metresPerDegreeLng = project({ ...center, lng: center.lng + 1 }).x;
+  const farCorner = applyOffset(center, { eastM: widthM, northM: heightM });
   return {
     center,
-    latSpan: heightM / METRES_PER_DEGREE,
-    lngSpan: widthM / metresPerDegreeLng,
+    latSpan: farCorner.lat - center.lat,
+    lngSpan: farCorner.lng - center.lng,
     widthM,
     heightM,
   };
