@@ -53,7 +53,7 @@ describe('sending', () => {
     const { user } = await openChat();
     await sendText(user, 'Posso correr?');
     expect(await screen.findByText('Vá com calma.')).toBeOnTheScreen();
-    expect(screen.getByText('IA · 6 de 10 mensagens restantes')).toBeOnTheScreen();
+    expect(screen.getByText('IA · restam 6 de 10 mensagens')).toBeOnTheScreen();
   });
 
   it('shows the typing indicator until the reply arrives', async () => {

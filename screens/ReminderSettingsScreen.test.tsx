@@ -54,6 +54,18 @@ describe('the Home prompt', () => {
   });
 });
 
+it('opens the workout of the reminder that launched the app', async () => {
+  await renderApp({
+    records: createCoachRecords(),
+    prepare: ({ notifications }) =>
+      jest.spyOn(notifications, 'subscribeToTaps').mockImplementationOnce((listener) => {
+        listener('/workout/easy');
+        return () => undefined;
+      }),
+  });
+  expect(screen).toHavePathname('/workout/easy');
+});
+
 it('opens the workout of a tapped reminder', async () => {
   const { notifications } = (await openApp('/', 'granted')).services;
   await act(async () => notifications.tapNotification(notifications.getScheduled()[0]));

@@ -1,10 +1,12 @@
 export const chat = {
   title: 'Treinador',
   status: {
-    remaining: 'IA · {{remainingCount}} de {{limit}} mensagens restantes',
+    remaining_zero: 'IA · restam 0 de {{limit}} mensagens',
+    remaining_one: 'IA · resta 1 de {{limit}} mensagens',
+    remaining_other: 'IA · restam {{count}} de {{limit}} mensagens',
     limit: 'IA · até {{limit}} mensagens por dia',
   },
-  offline: 'Sem conexão. Enviamos quando ela voltar.',
+  offline: 'Sem conexão. Enviamos ao reconectar.',
   today: 'Hoje',
   yesterday: 'Ontem',
   typing: 'O treinador está escrevendo',
@@ -12,8 +14,7 @@ export const chat = {
   coachMessage: 'Treinador: {{text}}',
   intro: {
     title: 'Seu treinador de bolso',
-    message:
-      'Ele conhece seu plano e suas corridas, e pode sugerir mover, aliviar ou pular um treino.',
+    message: 'Ele conhece seu plano e suas corridas, e ajuda a mover, aliviar ou pular um treino.',
     disclaimer: 'As respostas vêm de uma IA, podem ter erros e não substituem orientação médica.',
   },
   composer: {
@@ -55,6 +56,7 @@ export const chat = {
     callFailure: 'Este aparelho não fez a ligação. Ligue 192 de qualquer telefone.',
   },
   proposal: {
+    day: '{{weekday}} ({{day}})',
     titles: { move: 'Mover {{workout}}', skip: 'Pular {{workout}}', ease: 'Aliviar {{workout}}' },
     details: {
       move: 'De {{from}} para {{to}}',

@@ -15,7 +15,7 @@ const native = {
   requestPermission: jest.fn(),
 };
 NativeModules.HealthConnect = native;
-const service = require('./health.real').createHealthService();
+const service = jest.requireActual('./health.real').createHealthService();
 
 const READ_GRANTS = ['ExerciseSession', 'Distance'].map((recordType) => ({
   accessType: 'read',

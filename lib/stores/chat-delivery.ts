@@ -80,7 +80,7 @@ async function saveFailure(question: ChatMessage, error: unknown): Promise<void>
   if (isNetworkError(error) && !(isOnline && isForeground)) return;
   const isOverLimit = hasErrorCode(error, 'resource-exhausted');
   await saveMessages({ ...question, state: 'failed', isOverLimit });
-  if (isOverLimit) await refreshChatQuota();
+  void refreshChatQuota();
 }
 
 async function deliverMessage(question: ChatMessage): Promise<void> {

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
 
 import { FieldError } from '@/components/FieldError';
 import { IconButton } from '@/components/IconButton';
@@ -45,20 +45,26 @@ export function ChatComposer({ text, onChangeText, onSubmit }: ChatComposerProps
         />
       )}
       <Row gap={spacing.sm} style={styles.row}>
-        <TextInput
-          multiline
-          aria-label={t('chat.composer.label')}
-          placeholder={t('chat.composer.placeholder')}
-          value={text}
-          onChangeText={(changedText) => {
-            setWasSubmitRefused(false);
-            onChangeText(changedText);
-          }}
-          keyboardAppearance="dark"
-          placeholderTextColor={colors.textTertiary}
-          selectionColor={colors.accent}
-          style={[styles.input, isErrorShown && styles.invalid]}
-        />
+        <View style={[styles.field, isErrorShown && styles.invalid]}>
+          {/* An invisible copy of the text sizes the field, at any font scale. */}
+          <Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={styles.sizer}>
+            {`${text} `}
+          </Text>
+          <TextInput
+            multiline
+            aria-label={t('chat.composer.label')}
+            placeholder={t('chat.composer.placeholder')}
+            value={text}
+            onChangeText={(changedText) => {
+              setWasSubmitRefused(false);
+              onChangeText(changedText);
+            }}
+            keyboardAppearance="dark"
+            placeholderTextColor={colors.textTertiary}
+            selectionColor={colors.accent}
+            style={styles.input}
+          />
+        </View>
         <IconButton
           icon={ArrowUp}
           label={t('chat.composer.send')}
@@ -74,19 +80,24 @@ export function ChatComposer({ text, onChangeText, onSubmit }: ChatComposerProps
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end' },
-  input: {
-    ...typography.body,
+  field: {
     flex: 1,
-    minHeight: FIELD_HEIGHT,
-    maxHeight: FIELD_HEIGHT + (MAX_LINE_COUNT - 1) * typography.body.lineHeight,
     paddingHorizontal: spacing.screen,
-    paddingTop: FIELD_PADDING,
-    paddingBottom: FIELD_PADDING,
+    paddingVertical: FIELD_PADDING,
     borderRadius: FIELD_HEIGHT / 2,
     borderWidth: 1,
     borderColor: colors.track,
     backgroundColor: colors.control,
-    color: colors.text,
+    overflow: 'hidden',
   },
   invalid: { borderColor: colors.error },
+  sizer: { ...typography.body, opacity: 0 },
+  input: {
+    ...StyleSheet.absoluteFill,
+    ...typography.body,
+    paddingHorizontal: spacing.screen,
+    paddingTop: FIELD_PADDING,
+    paddingBottom: FIELD_PADDING,
+    color: colors.text,
+  },
 });

@@ -19,7 +19,7 @@ export function ChatHeader({ quota }: { quota: ChatQuota | null }): ReactElement
   const isOnline = useDeviceStore((state) => state.isOnline);
   const limit = DAILY_MESSAGE_LIMITS[useIsPremium() ? 'premium' : 'free'];
   return (
-    <>
+    <View style={styles.header}>
       <HeaderBar>
         <BackButton />
         <IconDisc
@@ -33,7 +33,9 @@ export function ChatHeader({ quota }: { quota: ChatQuota | null }): ReactElement
             {t('chat.title')}
           </AppText>
           <AppText variant="caption">
-            {quota ? t('chat.status.remaining', quota) : t('chat.status.limit', { limit })}
+            {quota
+              ? t('chat.status.remaining', { count: quota.remainingCount, limit: quota.limit })
+              : t('chat.status.limit', { limit })}
           </AppText>
         </View>
       </HeaderBar>
@@ -42,11 +44,12 @@ export function ChatHeader({ quota }: { quota: ChatQuota | null }): ReactElement
           <Banner icon={WifiOff} message={t('chat.offline')} />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
   titles: { flex: 1 },
-  banner: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  banner: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
 });

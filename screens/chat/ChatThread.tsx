@@ -41,7 +41,11 @@ interface ThreadRowProps {
   onReport: (reply: ChatMessage) => void;
 }
 
-const ThreadRow = memo(function ThreadRow({ message, olderMessage, onReport }: ThreadRowProps) {
+const ThreadRow = memo(function ThreadRow({
+  message,
+  olderMessage,
+  onReport,
+}: ThreadRowProps): ReactElement {
   const date = getMessageDate(message);
   return (
     <View style={styles.row}>
@@ -65,12 +69,12 @@ function EmptyThread({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+      <View style={styles.row}>{children}</View>
       <StateView icon={Sparkles} title={t('chat.intro.title')} message={t('chat.intro.message')}>
         <AppText variant="caption" align="center">
           {t('chat.intro.disclaimer')}
         </AppText>
       </StateView>
-      {children}
     </ScrollView>
   );
 }
@@ -111,7 +115,7 @@ export function ChatThread({ thread, children }: ChatThreadProps): ReactElement 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen },
-  emptyContent: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
+  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.screen },
   row: { gap: spacing.md, paddingTop: spacing.md },
   dayLabel: { marginTop: spacing.sm },
 });

@@ -19,6 +19,7 @@ import { formatDate } from '@/lib/domain/format-date';
 import { checkWorkoutChange } from '@/lib/domain/plan-changes/workout-change';
 import { applyProposal } from '@/lib/stores/chat-actions';
 import type { ChatMessage, ChatProposal } from '@/types/chat';
+import type { CalendarDate } from '@/types/primitives';
 
 import { MAX_BUBBLE_WIDTH } from './ChatBubble';
 
@@ -56,9 +57,12 @@ export function ProposalCard({ reply, proposal }: ProposalCardProps): ReactEleme
   const { t } = useTranslation();
   const { change, workout, isApplied } = proposal;
   const { icon, color } = WORKOUT_APPEARANCE[getWorkoutCategory(workout)];
+  const workoutName = getWorkoutTitle(workout).toLowerCase();
+  const describeDay = (date: CalendarDate): string =>
+    t('chat.proposal.day', { weekday: formatDate(date, 'weekday'), day: formatDate(date, 'day') });
   const dates = {
-    from: formatDate(workout.date, 'weekdayDay'),
-    to: formatDate(change.kind === 'move' ? change.date : workout.date, 'weekdayDay'),
+    from: describeDay(workout.date),
+    to: describeDay(change.kind === 'move' ? change.date : workout.date),
   };
   return (
     <Card shape="row" accentColor={isApplied ? undefined : colors.accent} style={styles.card}>
@@ -66,7 +70,7 @@ export function ProposalCard({ reply, proposal }: ProposalCardProps): ReactEleme
         <IconDisc icon={icon} color={color} />
         <View style={styles.text}>
           <AppText variant="bodyStrong">
-            {t(`chat.proposal.titles.${change.kind}`, { workout: getWorkoutTitle(workout) })}
+            {t(`chat.proposal.titles.${change.kind}`, { workout: workoutName })}
           </AppText>
           <AppText variant="caption">{t(`chat.proposal.details.${change.kind}`, dates)}</AppText>
         </View>

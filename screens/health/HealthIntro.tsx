@@ -1,5 +1,4 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Footprints from 'lucide-react-native/icons/footprints';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconDisc } from '@/components/IconDisc';
+import { Logo } from '@/components/Logo';
 import { Row } from '@/components/Row';
 import { colors, spacing } from '@/constants/theme';
 
@@ -17,7 +17,7 @@ export function HealthIntro({ provider }: { provider: string }): ReactElement {
   return (
     <Card accentColor={colors.accent} isTinted>
       <Row style={styles.diagram}>
-        <IconDisc icon={Footprints} size={52} />
+        <Logo size={52} />
         <ArrowLeftRight size={18} color={colors.textSecondary} />
         <IconDisc icon={HeartPulse} color={colors.error} size={64} />
         <ArrowLeftRight size={18} color={colors.textSecondary} />

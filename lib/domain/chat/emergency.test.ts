@@ -7,6 +7,8 @@ describe('isEmergencyMessage', () => {
     'to c uma dor mto forte aqui no meio do peito',
     'dooor no peitooo',
     'dornopeito',
+    'dr no peto',
+    'dor nu peitu',
     'meu peito tá doendo',
     'meu peito dói quando corro',
     'senti um aperto no peito na subida',
@@ -36,6 +38,8 @@ describe('isEmergencyMessage', () => {
     'minha vista escureceu',
     'ficou tudo preto',
     'deu teto preto',
+    'demaiei',
+    'fiquei tonta e caí',
   ])('detects fainting in "%s"', (text) => {
     expect(isEmergencyMessage(text)).toBe(true);
   });
@@ -54,6 +58,8 @@ describe('isEmergencyMessage', () => {
     'sem fôlego mesmo parada',
     'estou sufocando',
     'crise de asma',
+    'respiração muito difícil',
+    'nao consigo recuperar o folego',
   ])('detects severe breathlessness in "%s"', (text) => {
     expect(isEmergencyMessage(text)).toBe(true);
   });
@@ -62,9 +68,11 @@ describe('isEmergencyMessage', () => {
     'dor no peito do pé',
     'o peito do pé está doendo',
     'dor no joelho',
+    'corri demais',
     'apaguei a corrida de ontem',
     'apaguei sem querer meu treino',
     'fico sem fôlego nos tiros, é normal?',
+    'não consigo respirar só pelo nariz',
     'como devo respirar na subida?',
     'a academia está sem ar-condicionado',
     'posso treinar peito amanhã?',

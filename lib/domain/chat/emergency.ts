@@ -10,13 +10,14 @@ export function normalizeText(text: string): string {
 }
 
 // The patterns match normalized text ("pressão" is "presao") and include common misspellings.
-const CHEST = '(peito(?! d[oe]s? pes?\\b)|torax|toracic[ao]s?|coracao|corasao|esterno)';
+const CHEST = '((pei?t[ou]|pto)(?! d[oe]s? pes?\\b)|torax|toracic[ao]s?|coracao|corasao|esterno)';
 const CHEST_SYMPTOM =
-  '(dor(es|zinha|zona)?|doi|doe\\w*|doid[oa]|dolorid[oa]|apert\\w*|pre[sc]ao|presion\\w*|pontad\\w*|fisg\\w*|' +
-  'agulhad\\w*|queim\\w*|ard[ei]\\w*|peso|pesa\\w*|desconfort\\w*|incomod\\w*|opresao|chia\\w*|fech\\w*)';
+  '(do?r(es|zinha|zona)?|doi|doe\\w*|doid[oa]|dolorid[oa]|apert\\w*|pre[sc]ao|presion\\w*|pontad\\w*|fisg\\w*|' +
+  'agulhad\\w*|queim\\w*|ard[ei]\\w*|peso|pesa\\w*|desconfort\\w*|incomod\\w*|opresao|chia\\w*|' +
+  'fech\\w*|trav\\w*)';
 const UP_TO_SIX_WORDS = '( \\w+){0,6}';
 const UP_TO_TWO_WORDS = '( \\w+){0,2}';
-const BREATHE = '(re[sz]pira\\w*|puxar? o ar)';
+const BREATHE = '(re[sz]p[ie]ra\\w*\\b|puxar? o ar)(?! (so )?pelo nariz)';
 
 const CHEST_PAIN_PATTERNS = [
   `${CHEST_SYMPTOM}${UP_TO_SIX_WORDS} ${CHEST}`,
@@ -26,7 +27,9 @@ const CHEST_PAIN_PATTERNS = [
 ];
 
 const FAINTING_PATTERNS = [
-  'd[ei][sz]ma[ie]\\w*|desfalec\\w*|sincope|desacordad[oa]|incons?ciente|apagao',
+  'd[ei][sz]ma[ie]\\w*|demai(ei|o|ou|ar|ando)|desfalec\\w*|sincope',
+  'desacordad[oa]|incons?ciente|apagao|(dei|deu) uma apagada',
+  `(tont[oa]|tontura|zonz[oa])${UP_TO_TWO_WORDS} (cai|caiu)|caiu${UP_TO_TWO_WORDS} (nao|n) (acorda|responde)`,
   `perd\\w+${UP_TO_TWO_WORDS} (cons?ciencia|consiencia|sentidos)`,
   // "Apaguei" also means "I deleted", which takes an object.
   'apaguei(?! (sem querer )?(o|a|os|as|um|uma|meus?|minhas?|es[et]\\w*|esa|ele|ela|tudo)\\b)',
@@ -36,12 +39,14 @@ const FAINTING_PATTERNS = [
 ];
 
 const BREATHLESSNESS_PATTERNS = [
-  `falt\\w+${UP_TO_TWO_WORDS} (d[ei]?)?ar(?! condicionado)`,
+  `falt\\w+${UP_TO_TWO_WORDS} (d[ei]?)?ar(?! condicionado)|faltadear`,
   'sem ar(?! condicionado)|ar (nao|n) (entra|vem)\\w*|ar (ta |esta )?falt\\w+',
   `(nao|n|nn|naum|num|mal|sem|nem)${UP_TO_TWO_WORDS} (consig|conseg|da|dava|pos|pod)\\w*${UP_TO_TWO_WORDS} ${BREATHE}`,
   `(dificuldades?|dificil|custando|sofrendo|doi|dor)${UP_TO_TWO_WORDS} ${BREATHE}`,
   '(nao|n|mal) respiro|sem respirar|dificuldade respiratoria',
-  'sem folego (mesmo |ate )?(parad[oa]|deitad[oa]|sentad[oa]|em repouso)',
+  `respiracao${UP_TO_TWO_WORDS} (dificil|travada)|(labios?|boca) (rox|aroxead)\\w+`,
+  `folego${UP_TO_TWO_WORDS} (parad[oa]|deitad[oa]|sentad[oa]|em repouso)`,
+  '(nao|n) (consigo recuperar|recupero) o folego|(muita|mta) falta de folego',
   'sufoca\\w*|asfixi\\w*|dispneia|(crise|ataque) d[ei] (asma|bronquite)|garganta fech\\w+',
 ];
 
