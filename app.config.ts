@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import { type ConfigPlugin, withGradleProperties, withInfoPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = process.env.EXPO_PUBLIC_APPLICATION_ID || 'br.com.passada.app';
 const BACKGROUND_COLOR = '#000000';
@@ -47,6 +47,14 @@ const withAsyncStorageSize: ConfigPlugin = (config) =>
       ...modConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
       { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) },
     ];
+    return modConfig;
+  });
+
+/** expo-task-manager declares background fetch, and App Review rejects a mode that is not used. */
+const withoutBackgroundFetch: ConfigPlugin = (config) =>
+  withInfoPlist(config, (modConfig) => {
+    const modes = modConfig.modResults.UIBackgroundModes as string[];
+    modConfig.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
     return modConfig;
   });
 
@@ -106,7 +114,7 @@ function qualifyPermission(name: string): string {
 
 /** `imageDirectory` is relative to the Expo project that uses the configuration. */
 export function createAppConfig(imageDirectory: string): ExpoConfig {
-  return withAsyncStorageSize({
+  const config: ExpoConfig = {
     name: 'Passada',
     slug: 'passada',
     version: '1.0.0',
@@ -142,7 +150,8 @@ export function createAppConfig(imageDirectory: string): ExpoConfig {
     },
     plugins: getPlugins(imageDirectory),
     extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
-  });
+  };
+  return withoutBackgroundFetch(withAsyncStorageSize(config));
 }
 
 export default function getAppConfig(): ExpoConfig {

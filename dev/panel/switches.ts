@@ -33,7 +33,7 @@ export const SWITCHES: { [Name in SwitchName]: DevSwitch<DevSettings[Name]> } = 
   },
   billingOutcome: {
     label: 'Purchase',
-    values: ['success', 'cancelled', 'pending', 'refused', 'expired', 'unavailable'],
+    values: ['success', 'cancelled', 'pending', 'refused', 'expired', 'slow', 'unavailable'],
     worksOnPhone: true,
   },
 };

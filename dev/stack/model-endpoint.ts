@@ -15,8 +15,11 @@ const endpointSchema = z.object({
 export function readModelEndpoint(
   stack: Stack,
 ): { baseUrl: string; model: string; apiKey: string } | null {
-  const { MODEL_BASE_URL, MODEL_NAME, MODEL_API_KEY } = process.env;
-  if (stack.name === 'test' || !MODEL_BASE_URL) return null;
-  const values = parseConfiguration(endpointSchema, { MODEL_BASE_URL, MODEL_NAME, MODEL_API_KEY });
+  if (stack.name === 'test' || !process.env.MODEL_BASE_URL) return null;
+  const values = parseConfiguration(endpointSchema, {
+    MODEL_BASE_URL: process.env.MODEL_BASE_URL,
+    MODEL_NAME: process.env.MODEL_NAME,
+    MODEL_API_KEY: process.env.MODEL_API_KEY,
+  });
   return { baseUrl: values.MODEL_BASE_URL, model: values.MODEL_NAME, apiKey: values.MODEL_API_KEY };
 }

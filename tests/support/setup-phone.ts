@@ -3,7 +3,7 @@ import '@/constants/i18n';
 import { deleteAllRows, loadSqlJs } from './sql-database';
 
 jest.mock('expo-crypto', () => {
-  const { createHash, randomUUID } = require('node:crypto');
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
   return {
     ...jest.requireActual('expo-crypto'),
     randomUUID,
