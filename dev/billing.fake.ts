@@ -14,12 +14,16 @@ const PRICES = [
 
 // An ended subscription stays ended on a back end whose clock is slightly behind.
 const END_BACKDATING_MS = 60_000;
+const SLOW_RESPONSE_MS = 8000;
 
-function callStore<Result>(getResult: () => Result): Promise<Result> {
+async function callStore<Result>(getResult: () => Result): Promise<Result> {
   const { billingOutcome, isOffline } = useDevSettings.getState();
-  return billingOutcome === 'unavailable' || isOffline
-    ? Promise.reject(new Error('The fake store is unavailable.'))
-    : Promise.resolve(getResult());
+  if (billingOutcome === 'unavailable' || isOffline) {
+    throw new Error('The fake store is unavailable.');
+  }
+  if (billingOutcome === 'slow')
+    await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+  return getResult();
 }
 
 /**

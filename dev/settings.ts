@@ -15,7 +15,8 @@ export interface DevSettings {
   runnerMotion: 'workout' | 'slow' | 'walking' | 'standing';
   cadence: 'normal' | 'low' | 'unavailable';
   modelBehavior: 'normal' | 'outage' | 'slow' | 'refusal' | 'malformed';
-  billingOutcome: 'success' | 'cancelled' | 'pending' | 'refused' | 'expired' | 'unavailable';
+  billingOutcome:
+    'success' | 'slow' | 'cancelled' | 'pending' | 'refused' | 'expired' | 'unavailable';
   notificationAccess: 'granted' | 'undetermined' | 'denied';
   healthAccess: 'granted' | 'partial' | 'denied' | 'unavailable';
 }

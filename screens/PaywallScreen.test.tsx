@@ -101,6 +101,12 @@ test('says so when there is nothing to restore', async () => {
   expect(await screen.findByText(/Não encontramos uma assinatura ativa/)).toBeVisible();
 });
 
+test('allows no purchase while the prices load', async () => {
+  await renderPaywall({ settings: { billingOutcome: 'slow' } });
+  await screen.findByLabelText('Buscando os preços na loja');
+  expect(screen.getByRole('button', { name: 'Assinar o Premium' })).toBeDisabled();
+});
+
 test('shows the prices when the connection returns', async () => {
   await renderPaywall({ settings: { isOffline: true } });
   await screen.findByText(/Os preços aparecem assim que ela voltar/);

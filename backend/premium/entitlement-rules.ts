@@ -42,7 +42,7 @@ function getPremiumSince({
   nowMs,
 }: EntitlementFacts): Entitlement['premiumSince'] {
   if (!previous?.premiumSince) return isGranted ? toInstant(subscription.startedAtMs) : null;
-  // The App Store keeps a subscription's first start date across a lapse, so it is not used here.
+  // The App Store keeps a subscription's start date across a short lapse, so it is not used here.
   const isReturning = isGranted && previous.tier === 'free';
   return isReturning ? toInstant(nowMs) : previous.premiumSince;
 }

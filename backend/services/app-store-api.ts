@@ -45,7 +45,11 @@ const lastTransactionSchema = z.object({
     }),
   ),
   signedRenewalInfo: jwsPayloadSchema.pipe(
-    z.object({ autoRenewStatus: z.int(), gracePeriodExpiresDate: z.number().optional() }),
+    z.object({
+      autoRenewStatus: z.int(),
+      recentSubscriptionStartDate: z.number().optional(),
+      gracePeriodExpiresDate: z.number().optional(),
+    }),
   ),
 });
 
@@ -70,7 +74,7 @@ function toSubscriptions(last: z.infer<typeof lastTransactionSchema>): StoreSubs
         transaction.offerType === OFFER_TYPE_INTRODUCTORY &&
         transaction.offerDiscountType === 'FREE_TRIAL',
       willRenew: renewal.autoRenewStatus === AUTO_RENEW_ON,
-      startedAtMs: transaction.originalPurchaseDate,
+      startedAtMs: renewal.recentSubscriptionStartDate ?? transaction.originalPurchaseDate,
       expiresAtMs: graceEndMs ?? transaction.expiresDate,
       accountToken: transaction.appAccountToken ?? null,
     },

@@ -123,6 +123,11 @@ describe('App Store', () => {
       { renewal: { autoRenewStatus: 0 } },
       { isActive: true, willRenew: false },
     ],
+    [
+      'a return after a long lapse',
+      { renewal: { recentSubscriptionStartDate: Date.parse(PAST) } },
+      { startedAtMs: Date.parse(PAST) },
+    ],
     ['an expiry', { status: 2 }, { isActive: false }],
     ['a billing retry', { status: 3 }, { isActive: false }],
     ['a refund', { status: 5 }, { isActive: false }],

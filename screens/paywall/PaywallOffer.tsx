@@ -116,7 +116,6 @@ export function PaywallOffer(): ReactElement {
           outcome={outcome}
           isBusy={isBusy}
           onPurchase={() => runStoreAction(() => purchaseProduct(selected.product))}
-          onRestore={() => runStoreAction(restorePurchase)}
         />
       )}
       <FooterLinks />

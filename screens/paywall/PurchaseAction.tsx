@@ -15,7 +15,6 @@ interface PurchaseActionProps {
   outcome: PurchaseOutcome | null;
   isBusy: boolean;
   onPurchase: () => Promise<void>;
-  onRestore: () => Promise<void>;
 }
 
 /** The main button with its terms. It offers no second purchase while one awaits an answer. */
@@ -24,7 +23,6 @@ export function PurchaseAction({
   outcome,
   isBusy,
   onPurchase,
-  onRestore,
 }: PurchaseActionProps): ReactElement {
   const { t } = useTranslation();
   const isTrialUsed = useEntitlement()?.trialUsed ?? false;
@@ -33,7 +31,8 @@ export function PurchaseAction({
     return <Button label={t('common.back')} variant="secondary" onPress={navigateBack} />;
   }
   if (outcome === 'unconfirmed') {
-    return <Button label={t('paywall.confirmPurchase')} onPress={onRestore} />;
+    // A purchase starts by reporting the subscription that the store already holds.
+    return <Button label={t('paywall.confirmPurchase')} onPress={onPurchase} />;
   }
 
   const hasTrial = trialDayCount !== null && !isTrialUsed;

@@ -39,8 +39,9 @@ test('paywall', async ({ page, app }) => {
   await capture('paywall-offline', 'Os preços aparecem');
   await app.setDevSettings({ isOffline: false });
   await capture('paywall-unavailable', 'A loja não respondeu');
-  await app.setDevSettings({ billingOutcome: 'success' });
+  await app.setDevSettings({ billingOutcome: 'slow' });
   await pressButton(page, 'Tentar de novo');
+  await app.capture('paywall-loading');
   await capture('paywall', 'Começar 7 dias grátis');
 
   await page.getByRole('link', { name: 'Regras' }).click();
@@ -64,6 +65,13 @@ test('paywall', async ({ page, app }) => {
   await app.setDevSettings({ billingOutcome: 'expired' });
   await pressButton(page, 'Conhecer o Premium');
   await capture('paywall-trial-used', 'Você já usou o teste');
+
+  await app.setDevSettings({ billingOutcome: 'success' });
+  await page.route(/reportPurchase/, (route) =>
+    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await pressButton(page, 'Assinar o Premium');
+  await capture('paywall-unconfirmed', 'Sua compra está guardada');
 });
 
 test('dashboard', async ({ page, app }) => {
