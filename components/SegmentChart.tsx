@@ -21,6 +21,15 @@ function getHeightRatio(segment: Segment, category: WorkoutCategory): number {
   return category === 'easy' || category === 'long' ? HEIGHT_RATIOS.steady : HEIGHT_RATIOS.hard;
 }
 
+const STRIDE_BAR_COUNT = 18;
+
+/** A continuous run has one step, which would be a single slab, so it is drawn as even strides. */
+function getBarSteps(segments: readonly Segment[]): Segment[] {
+  const steps = expandSegments(segments);
+  const [onlyStep] = steps.length === 1 ? steps : [];
+  return onlyStep ? Array<Segment>(STRIDE_BAR_COUNT).fill(onlyStep) : steps;
+}
+
 interface SegmentChartProps {
   segments: readonly Segment[];
   category: WorkoutCategory;
@@ -37,7 +46,8 @@ export function SegmentChart({
   currentStepIndex = Infinity,
 }: SegmentChartProps): ReactElement {
   const { t } = useTranslation();
-  const steps = expandSegments(segments);
+  const steps = getBarSteps(segments);
+  const lastLitIndex = segments.length === 1 ? Infinity : currentStepIndex;
   return (
     <View
       accessible
@@ -50,7 +60,7 @@ export function SegmentChart({
           key={index}
           style={[
             styles.bar,
-            index > currentStepIndex && styles.upcoming,
+            index > lastLitIndex && styles.upcoming,
             {
               flexGrow: getStepDurationS(step),
               height: height * getHeightRatio(step, category),
