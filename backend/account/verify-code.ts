@@ -67,6 +67,13 @@ async function findOrCreateUser({ auth }: Dependencies, email: string): Promise<
   }
 }
 
+/** Whoever registered the address without proving it loses access now that its owner has. */
+async function claimUnverifiedUser({ auth }: Dependencies, user: UserRecord): Promise<void> {
+  const providersToUnlink = user.providerData.map(({ providerId }) => providerId);
+  await auth.revokeRefreshTokens(user.uid);
+  await auth.updateUser(user.uid, { emailVerified: true, providersToUnlink });
+}
+
 export async function verifyCode(
   dependencies: Dependencies,
   { email, code }: { email: string; code: string },
@@ -79,6 +86,7 @@ export async function verifyCode(
   if (!(await consumeCode(dependencies, email, attempt))) return { status: 'expired' };
 
   await releaseCallerRequest(dependencies, attempt);
-  const { uid } = await findOrCreateUser(dependencies, email);
-  return { status: 'verified', customToken: await dependencies.auth.createCustomToken(uid) };
+  const user = await findOrCreateUser(dependencies, email);
+  if (!user.emailVerified) await claimUnverifiedUser(dependencies, user);
+  return { status: 'verified', customToken: await dependencies.auth.createCustomToken(user.uid) };
 }

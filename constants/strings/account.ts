@@ -6,7 +6,7 @@ export const account = {
     google: 'Continuar com o Google',
     apple: 'Continuar com a Apple',
     legal:
-      'Ao continuar, você aceita os <terms>Termos</terms> e a <privacy>Política de Privacidade</privacy>.',
+      'Ao continuar, você aceita os <terms>Termos</terms> e a <privacy>Política\u00A0de\u00A0Privacidade</privacy>.',
   },
   errors: {
     offline: 'Conecte-se para entrar',
@@ -18,7 +18,7 @@ export const account = {
   },
   email: {
     title: 'Qual é o seu e-mail?',
-    message: 'Enviamos um código de 6 dígitos para você entrar ou criar sua conta. Sem senha.',
+    message: 'Você recebe um código para entrar ou criar sua conta, sem senha.',
     label: 'E-mail',
     placeholder: 'nome@exemplo.com',
     invalid: 'Digite um e-mail válido, como nome@exemplo.com.',
@@ -26,7 +26,7 @@ export const account = {
   },
   code: {
     title: 'Confira seu e-mail',
-    message: 'Digite o código de 6 dígitos que enviamos para',
+    message: 'Digite o código enviado para',
     label: 'Código de acesso',
     hint: 'O código vale por {{minutes}} minutos. Se não chegar, olhe a caixa de spam.',
     submit: 'Entrar',

@@ -86,7 +86,8 @@ function applyToRecords(records: Records, envelopes: Iterable<Envelope>): Record
 export function openRecords(userId: string): Promise<void> {
   return enqueue(async () => {
     const stored = await readEnvelopes(userId);
-    const syncPosition = await storedSyncPosition.read(userId);
+    // Without a readable position, the next pull starts over.
+    const syncPosition = await storedSyncPosition.read(userId).catch(() => null);
     const records = applyToRecords(createEmptyState().records, stored.envelopes.values());
     useRecordStore.setState({ ...stored, userId, records, syncPosition });
   });

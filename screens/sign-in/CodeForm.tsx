@@ -75,18 +75,10 @@ export function CodeForm({ request, onSignedIn }: CodeFormProps): ReactElement {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader />}
-      footer={
-        <Button
-          label={t('account.code.submit')}
-          isLoading={isVerifying}
-          onPress={() => submitCode(code)}
-        />
-      }
-    >
+    <Screen header={<ScreenHeader />}>
       <FormHeading title={t('account.code.title')}>
-        {t('account.code.message')} <AppText variant="heading">{request.email}</AppText>
+        {`${t('account.code.message')}\n`}
+        <AppText variant="heading">{request.email}</AppText>
       </FormHeading>
       <CodeInput code={code} isInvalid={errorMessage !== undefined} onChange={changeCode} />
       <FieldError message={errorMessage} />
@@ -96,6 +88,11 @@ export function CodeForm({ request, onSignedIn }: CodeFormProps): ReactElement {
         </AppText>
       )}
       <OfflineNotice />
+      <Button
+        label={t('account.code.submit')}
+        isLoading={isVerifying}
+        onPress={() => submitCode(code)}
+      />
       <ResendCodeButton
         key={request.resendAtMs}
         resendAtMs={request.resendAtMs}

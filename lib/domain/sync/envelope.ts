@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { PushedChange, PushResult } from '@/types/functions/sync';
 import {
   type Collection,
@@ -10,6 +12,9 @@ import type { RunSyncState } from '@/types/run';
 import type { Envelope, ServerRecord } from '@/types/sync';
 
 type VersionedRecord = Omit<ServerRecord, 'cursor'>;
+
+// Runs are most of what is parsed at start-up, and a compiled schema is several times faster.
+const dataSchemas = { ...recordSchemas, run: z.compile(recordSchemas.run) };
 
 export function getRecordKey({ collection, id }: { collection: string; id: string }): string {
   return `${collection}:${id}`;
@@ -29,7 +34,7 @@ export function parseRecord<R extends VersionedRecord>(record: R): R | null {
     return null;
   }
   if (record.data === null) return record;
-  const result = recordSchemas[record.collection].safeParse(record.data);
+  const result = dataSchemas[record.collection].safeParse(record.data);
   return result.success ? { ...record, data: result.data } : null;
 }
 
