@@ -12,7 +12,7 @@ import { coachChatContract } from '@/types/functions/chat';
 import { retryQuestion, sendQuestion } from './chat-actions';
 import { startChatDelivery, useChatDeliveryStore } from './chat-delivery';
 import { selectThread } from './chat-messages';
-import { closeRecords, getRecords, openRecords } from './record-store';
+import { closeRecords, deleteRecord, getRecords, openRecords } from './record-store';
 
 const flushTasks = () => jest.advanceTimersByTimeAsync(0);
 
@@ -118,6 +118,16 @@ it('does not store a reply in the account that was opened during the request', a
   const handler = async (input) => {
     await closeRecords();
     await openRecords('runner-2');
+    return echoQuestion(input);
+  };
+  await startChat({ handler });
+  await sendAndFlush('Um');
+  expect(listThread()).toEqual([]);
+});
+
+it('does not restore a question that was deleted during the request', async () => {
+  const handler = async (input) => {
+    await deleteRecord('chatMessage', input.messageId);
     return echoQuestion(input);
   };
   await startChat({ handler });

@@ -83,15 +83,20 @@ async function saveFailure(question: ChatMessage, error: unknown): Promise<void>
   void refreshChatQuota();
 }
 
+/** False when a sign-out or a withdrawal of consent removed the question during its request. */
+function isStillStored(question: ChatMessage): boolean {
+  return getRecords().chatMessage.has(question.id);
+}
+
 async function deliverMessage(question: ChatMessage): Promise<void> {
   let output: CoachChatOutput;
   try {
     output = await requestReply(question);
   } catch (error) {
-    if (getOpenUserId() === question.userId) await saveFailure(question, error);
+    if (isStillStored(question)) await saveFailure(question, error);
     return;
   }
-  if (getOpenUserId() !== question.userId) return;
+  if (!isStillStored(question)) return;
   setQuota(output.quota);
   await saveExchange(question, output.reply);
 }
