@@ -1,6 +1,6 @@
 import type { FileSharingService, TextFile } from '@/lib/services/file-sharing';
 
-export interface FakeFileSharingService extends FileSharingService {
+interface FakeFileSharingService extends FileSharingService {
   sharedFiles: TextFile[];
 }
 

@@ -7,8 +7,6 @@ import { bodyAreaSchema } from './profile';
 export const MAX_SPLIT_COUNT = 500;
 export const MAX_LAP_COUNT = 500;
 export const MAX_SEGMENT_RESULT_COUNT = 200;
-export const MAX_RPE = 10;
-export const MAX_FATIGUE = 5;
 
 const effortSchema = z.object({
   distanceM: z.number().nonnegative(),
@@ -16,17 +14,17 @@ const effortSchema = z.object({
 });
 
 /** `km` counts from 1. The last split covers the remainder and can be shorter than 1,000 m. */
-export const splitSchema = effortSchema.extend({
+const splitSchema = effortSchema.extend({
   km: z.int().positive(),
   paceSecPerKm: z.int().nonnegative(),
 });
 export type Split = z.infer<typeof splitSchema>;
 
-export const lapSchema = effortSchema;
+const lapSchema = effortSchema;
 export type Lap = z.infer<typeof lapSchema>;
 
 /** One repeat of a workout segment: what was run, and the pace range that was asked for. */
-export const segmentResultSchema = effortSchema.extend({
+const segmentResultSchema = effortSchema.extend({
   kind: segmentKindSchema,
   paceMinSec: z.int().positive(),
   paceMaxSec: z.int().positive(),
@@ -54,8 +52,8 @@ export const runSchema = z.object({
   avgPaceSecPerKm: z.int().nonnegative(),
   calories: z.int().nonnegative(),
   avgCadenceSpm: z.int().positive().nullable(),
-  rpe: z.int().min(1).max(MAX_RPE).nullable(),
-  fatigue: z.int().min(1).max(MAX_FATIGUE).nullable(),
+  rpe: z.int().min(1).max(10).nullable(),
+  fatigue: z.int().min(1).max(5).nullable(),
   painAreas: z.array(bodyAreaSchema).max(bodyAreaSchema.options.length),
   source: z.enum(['gps', 'manual', 'health']),
   isTreadmill: z.boolean(),

@@ -14,7 +14,7 @@ const MIN_AXIS_RANGE_SEC_PER_KM = 90;
 // One slow stretch, such as a crossing, must not flatten the rest of the chart.
 const MAX_PACE_TO_AVERAGE_RATIO = 1.8;
 
-export interface PaceSeries {
+interface PaceSeries {
   /** Evenly spaced from the start of the run to its end, and inside the axis. */
   pacesSecPerKm: number[];
   axis: { fastestSecPerKm: number; slowestSecPerKm: number };

@@ -7,7 +7,7 @@ const MAX_DRAWN_POINT_COUNT = 1000;
 const MAX_MARKER_COUNT = 12;
 const MARKER_INTERVALS_KM = [1, 2, 5, 10, 20, 50];
 
-export interface KmMarker extends Coordinate {
+interface KmMarker extends Coordinate {
   km: number;
 }
 

@@ -19,7 +19,7 @@ export type EntryError =
   | 'paceTooSlow';
 
 /** What a typed field means, or why it cannot be used. */
-export type ParsedField = { value: number; error?: never } | { value?: never; error: EntryError };
+type ParsedField = { value: number; error?: never } | { value?: never; error: EntryError };
 
 /** Reads kilometres (`4,3`, `4.3 km`, `5k`) or metres with their unit (`800 m`). */
 export function parseDistanceField(text: string): ParsedField {
