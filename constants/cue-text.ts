@@ -8,7 +8,6 @@ import type { RunSetup } from '@/types/tracking';
 
 import { t } from './i18n';
 import { cues } from './strings/cues';
-import { getWorkoutCategory } from './workout-appearance';
 import { getStepName } from './workout-text';
 
 type Unit = 'hours' | 'minutes' | 'seconds' | 'kilometers' | 'meters';
@@ -69,7 +68,7 @@ function describeTarget(step: WorkoutStep, workout: Workout, isTreadmill: boolea
 }
 
 function describeStep(step: WorkoutStep, workout: Workout, isTreadmill: boolean): string {
-  const name = getStepName(step, getWorkoutCategory(workout));
+  const name = getStepName(step, workout.isRace ? 'race' : workout.type);
   const title =
     step.kind === 'run' && step.repeat > 1
       ? t('cues.repeat', {

@@ -1,12 +1,8 @@
-import {
-  applyOffset,
-  type Coordinates,
-  getDistanceM,
-  type Offset,
-} from '@/lib/domain/tracking/geometry';
+import { applyOffset, getDistanceM, type Offset } from '@/lib/domain/tracking/geometry';
+import type { Coordinate } from '@/types/run';
 
 interface LoopShape {
-  center: Coordinates;
+  center: Coordinate;
   radiusM: number;
   altitudeM: number;
   /** The amplitude and phase of the 2nd, 3rd and later harmonics of the radius. */
@@ -95,7 +91,7 @@ const LOOPS = LOOP_SHAPES.map(createLoop);
 export function getLoopPosition(
   loopIndex: number,
   distanceM: number,
-): Coordinates & { altitudeM: number } {
+): Coordinate & { altitudeM: number } {
   const loop = LOOPS[loopIndex % LOOPS.length];
   const lengthM = loop?.vertices.at(-1)?.distanceM ?? 0;
   const lapDistanceM = distanceM % lengthM;

@@ -11,11 +11,20 @@ export const liveRun = {
     voice: 'Avisos por voz',
     voiceHint: 'Tocam por cima da música',
     autoPause: 'Pausa automática',
-    autoPauseHint: 'O tempo para com você',
+    autoPauseHint: 'Congela o tempo nas paradas',
     start: 'Começar',
-    ready: 'GPS pronto. Pode correr com a tela bloqueada.',
-    searching: 'Espere o GPS a céu aberto para medir melhor.',
-    treadmillNote: 'A tela fica acesa. Informe a distância no fim.',
+    ready: {
+      title: 'GPS pronto',
+      message: 'Pode bloquear a tela: a gravação e os avisos continuam.',
+    },
+    searching: {
+      title: 'Procurando sinal',
+      message: 'Espere a céu aberto para a distância sair certa.',
+    },
+    treadmill: {
+      title: 'Guiado pelo tempo',
+      message: 'A tela fica acesa, e você informa a distância no fim.',
+    },
   },
   access: {
     undetermined: {

@@ -127,6 +127,7 @@ export function openSession(timeline: Timeline): void {
       cueHistory: createCueHistory(timeline.state),
       cadenceSpm: null,
       lastDeliveryMs: 0,
+      lastFixMs: timeline.state.clockMs,
       unsavedEntries: [],
       storageFault: null,
       stopTimer: () => {

@@ -18,6 +18,8 @@ export interface RunSession {
   cadenceSpm: number | null;
   /** The device time of the last location callback. */
   lastDeliveryMs: number;
+  /** The newest timestamp among the delivered fixes, accepted or not. */
+  lastFixMs: number;
   /** Entries that the log has not accepted yet. Changed in place, so a long backlog is not copied. */
   unsavedEntries: RunLogEntry[];
   storageFault: StorageFault | null;
@@ -81,5 +83,5 @@ export function clearRecording(): Promise<void> {
 
 /** For sign-out. The log stays, so the run is offered again when its owner signs back in. */
 export function stopTrackingForAccount(): Promise<void> {
-  return enqueueTracking(closeSession);
+  return enqueueTracking(() => closeSession());
 }

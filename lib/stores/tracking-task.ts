@@ -25,19 +25,21 @@ async function handleFixes(fixes: readonly LocationFix[]): Promise<void> {
     const setup = await readLatestRunSetup(null);
     if (setup) await restoreRun(setup, isAppInForeground() ? -Infinity : MAX_BACKGROUND_GAP_MS);
   }
-  const state = getSession()?.timeline.state;
-  if (!state || state.status === 'interrupted' || state.setup.isTreadmill) {
+  const session = getSession();
+  const state = session?.timeline.state;
+  if (!session || state?.status === 'interrupted' || state?.setup.isTreadmill) {
     // The registration outlives the process, and would keep the receiver on.
     await location.stopUpdates();
     return;
   }
 
   const nowMs = clock.getNowMs();
-  updateSession({ lastDeliveryMs: nowMs });
+  const lastFixMs = Math.max(session.lastFixMs, ...fixes.map((fix) => fix.timestampMs));
+  updateSession({ lastDeliveryMs: nowMs, lastFixMs });
   const entries: RunLogEntry[] = fixes.map((fix) => ({ kind: 'fix', ...fix }));
   // An error or a repeated fix still advances the clock, since no timer runs on a locked Android.
-  const hasNewFix = fixes.some(({ timestampMs }) => timestampMs > state.clockMs);
-  await recordEntries(hasNewFix ? entries : [...entries, { kind: 'tick', timestampMs: nowMs }]);
+  if (lastFixMs === session.lastFixMs) entries.push({ kind: 'tick', timestampMs: nowMs });
+  await recordEntries(entries);
 }
 
 /** The handler needs no React tree, account, network or timer. */

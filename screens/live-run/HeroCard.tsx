@@ -53,6 +53,7 @@ export function HeroCard({
           <Figure
             value={main.value}
             unit={main.unit}
+            color={main.color}
             variant={isCompact || (side && main.value.length > 5) ? 'largeFigure' : 'heroFigure'}
           />
         </View>

@@ -5,14 +5,14 @@ import { AppText } from '@/components/AppText';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { colors } from '@/constants/theme';
-import { formatDuration, formatKm, formatPace } from '@/lib/domain/format';
+import { formatDuration, formatKm } from '@/lib/domain/format';
 import { clampValue } from '@/lib/domain/math';
 import { getCurrentPace } from '@/lib/domain/tracking/live-metrics';
 import { type RunState, SPLIT_DISTANCE_M } from '@/lib/domain/tracking/run-state';
 import { getEffortBetween, getLastEffort } from '@/lib/domain/tracking/totals';
 
 import { HeroCard } from './HeroCard';
-import { getTotalStats } from './total-stats';
+import { formatLivePace, getTotalStats } from './total-stats';
 
 /** The main card when no step is under way: a free run, or a workout after its last step. */
 export function OpenRunCard({ state }: { state: RunState }): ReactElement {
@@ -34,7 +34,7 @@ export function OpenRunCard({ state }: { state: RunState }): ReactElement {
       note={t('liveRun.currentPace')}
       main={{
         label: t('liveRun.currentPace'),
-        value: formatPace(getCurrentPace(state)),
+        ...formatLivePace(getCurrentPace(state)),
         unit: t('common.units.pace'),
       }}
       side={null}

@@ -98,12 +98,14 @@ export function RunControls({
 
   return (
     <Row style={styles.controls}>
-      <Control
-        icon={Flag}
-        label={t('liveRun.controls.lap')}
-        isDisabled={!isRunning || state.setup.isTreadmill}
-        onPress={markLap}
-      />
+      {!state.setup.isTreadmill && (
+        <Control
+          icon={Flag}
+          label={t('liveRun.controls.lap')}
+          isDisabled={!isRunning}
+          onPress={markLap}
+        />
+      )}
       <Control
         isPrimary
         icon={isRunning ? Pause : Play}

@@ -120,7 +120,7 @@ export function RunDashboard({
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { paddingTop: 0, paddingBottom: 0 },
+  scrollContent: { paddingTop: 0 },
   content: { flexGrow: 1, gap: spacing.lg },
   compactContent: { gap: spacing.sm },
   locked: { pointerEvents: 'none' },

@@ -5,7 +5,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { ListGroup } from '@/components/ListGroup';
@@ -26,6 +25,7 @@ import type { Workout } from '@/types/plan';
 import { BatteryGuideSheet } from './BatteryGuideSheet';
 import { LoadingRun } from './LoadingRun';
 import { LocationExplainer } from './LocationExplainer';
+import { ReadinessPanel } from './ReadinessPanel';
 import { RunSummaryCard } from './RunSummaryCard';
 import { SignalChip } from './SignalChip';
 import { useGpsSignal, useLocationAccess } from './use-location-readiness';
@@ -61,7 +61,6 @@ export function RunPreparation({ workout }: { workout: Workout | null }): ReactE
     setIsBatteryGuideVisible(false);
     await startRun({ workout, isTreadmill });
   };
-  const streetNote = signal === 'strong' || signal === 'fair' ? 'ready' : 'searching';
 
   return (
     <Screen
@@ -72,12 +71,7 @@ export function RunPreparation({ workout }: { workout: Workout | null }): ReactE
         </HeaderBar>
       }
       footer={
-        <>
-          <AppText variant="caption" align="center" aria-live="polite">
-            {t(`liveRun.setup.${isTreadmill ? 'treadmillNote' : streetNote}`)}
-          </AppText>
-          <Button label={t('liveRun.setup.start')} icon={Play} isIconFilled onPress={handleStart} />
-        </>
+        <Button label={t('liveRun.setup.start')} icon={Play} isIconFilled onPress={handleStart} />
       }
     >
       <RunSummaryCard workout={workout} />
@@ -113,6 +107,7 @@ export function RunPreparation({ workout }: { workout: Workout | null }): ReactE
           />
         )}
       </ListGroup>
+      <ReadinessPanel signal={isTreadmill ? null : signal} />
       <BatteryGuideSheet
         isVisible={isBatteryGuideVisible}
         onProceed={handleBatteryGuideRead}

@@ -7,7 +7,7 @@ import { getSegmentColor, SegmentChart } from '@/components/SegmentChart';
 import { t } from '@/constants/i18n';
 import { colors, spacing } from '@/constants/theme';
 import { getWorkoutCategory } from '@/constants/workout-appearance';
-import { formatDuration, formatKm, formatNumber, formatPace } from '@/lib/domain/format';
+import { formatDuration, formatKm, formatNumber } from '@/lib/domain/format';
 import { isEffortBased } from '@/lib/domain/plan/effort';
 import type { WorkoutStep } from '@/lib/domain/plan/segments';
 import { getRemainingAmount, getStepAmount } from '@/lib/domain/tracking/guidance';
@@ -23,6 +23,7 @@ import type { Workout } from '@/types/plan';
 import { HeroCard, type HeroFigure } from './HeroCard';
 import { PaceGauge } from './PaceGauge';
 import { getStepTitle, summarizeStep } from './step-text';
+import { formatLivePace } from './total-stats';
 import { useCompactLayout } from './use-compact-layout';
 
 const MAX_REMAINDER_SHOWN_IN_METERS = 999;
@@ -36,11 +37,11 @@ function getRemainingFigure(step: WorkoutStep, remainingAmount: number): HeroFig
 }
 
 function getPaceFigure(paceSecPerKm: number | null, target: WorkoutStep | null): HeroFigure {
-  const value = formatPace(paceSecPerKm);
-  if (!target || paceSecPerKm === null) return { value, label: t('liveRun.currentPace') };
+  const figure = formatLivePace(paceSecPerKm);
+  if (!target || paceSecPerKm === null) return { ...figure, label: t('liveRun.currentPace') };
   const verdict = getPaceVerdict(paceSecPerKm, target);
   const color = verdict === 'onTarget' ? colors.success : colors.warning;
-  return { value, color, label: t(`liveRun.step.verdict.${verdict}`) };
+  return { ...figure, color, label: t(`liveRun.step.verdict.${verdict}`) };
 }
 
 function getSpeedFigure(step: WorkoutStep, workout: Workout): HeroFigure | null {

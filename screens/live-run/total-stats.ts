@@ -1,11 +1,18 @@
 import type { StatProps } from '@/components/Stat';
 import { t } from '@/constants/i18n';
+import { colors } from '@/constants/theme';
 import { formatDuration, formatKm, formatPace } from '@/lib/domain/format';
 import { calculatePace } from '@/lib/domain/run-metrics';
 import type { Totals } from '@/lib/domain/tracking/totals';
 
 // Over a shorter distance the average is mostly noise.
 const MIN_PACE_DISTANCE_M = 30;
+
+/** An unknown pace is dimmed, so that it is not read as a figure. */
+export function formatLivePace(paceSecPerKm: number | null): { value: string; color?: string } {
+  if (paceSecPerKm === null) return { value: '-:--', color: colors.textTertiary };
+  return { value: formatPace(paceSecPerKm) };
+}
 
 export function getTotalStats({
   distanceM,
@@ -23,7 +30,7 @@ export function getTotalStats({
     time: { label: t('common.metrics.time'), value: formatDuration(movingTimeS), isCentered: true },
     averagePace: {
       label: t('common.metrics.averagePace'),
-      value: formatPace(paceSecPerKm),
+      ...formatLivePace(paceSecPerKm),
       unit: t('common.units.pace'),
       isCentered: true,
     },

@@ -24,6 +24,10 @@ function getUncertaintyM(sample: Sample): number {
   return Math.max(sample.fix.accuracyM, sample.noiseM);
 }
 
+function isMovingStep(from: Sample, to: Sample, jitterM: number): boolean {
+  return getImpliedSpeedMps(from, to) >= STOP_SPEED_MPS + JITTER_ALLOWANCE * jitterM;
+}
+
 /** The reported speed comes from Doppler shifts, so it does not drift with the position. */
 function getSpeedEvidence(last: Sample, windowS: number): SpeedEvidence {
   let speedSumMps = 0;
@@ -55,12 +59,17 @@ export function findStopStart(last: Sample): Sample | null {
     if (getElapsedS(first, last) < STOP_DURATION_S) continue;
 
     const evidence = getSpeedEvidence(last, STOP_DURATION_S);
-    const isStillArriving =
-      getImpliedSpeedMps(first, next) >= STOP_SPEED_MPS + JITTER_ALLOWANCE * last.jitterM;
-    if (evidence === 'moving' || isStillArriving) return null;
+    if (evidence === 'moving' || isMovingStep(first, next, last.jitterM)) return null;
     return evidence === 'standing' || radiusM <= STOP_RADIUS_M ? first : null;
   }
   return null;
+}
+
+function findMovementStart(sample: Sample, stopStart: Sample): Sample {
+  const { previous } = sample;
+  const wasMoving =
+    sample !== stopStart && previous && isMovingStep(previous, sample, sample.jitterM);
+  return wasMoving ? findMovementStart(previous, stopStart) : sample;
 }
 
 /** The sample at which the runner left the stop, once drift cannot explain the displacement. */
@@ -73,7 +82,9 @@ export function findDeparture(stopStart: Sample, last: Sample): Sample | null {
   for (let sample = last.previous; sample; sample = sample.previous) {
     const distanceM = getDistanceM(sample, last);
     const elapsedS = getElapsedS(sample, last);
-    if (distanceM >= radiusM) return distanceM >= STOP_SPEED_MPS * elapsedS ? sample : null;
+    if (distanceM >= radiusM) {
+      return distanceM >= STOP_SPEED_MPS * elapsedS ? findMovementStart(sample, stopStart) : null;
+    }
     if (sample === stopStart || STOP_SPEED_MPS * elapsedS > radiusM) return null;
   }
   return null;
