@@ -1,4 +1,4 @@
-import { type DocumentReference, FieldValue } from 'firebase-admin/firestore';
+import { type DocumentData, type DocumentReference, FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { updateConditionally } from './conditional-update';
@@ -54,16 +54,19 @@ export function reserveQuota(
   requestId: string,
 ): Promise<QuotaReservation> {
   const date = getQuotaDate(dependencies);
-  return updateConditionally(getUsageReference(dependencies, quota), (usage) => {
-    const requestIds = parseRequestIds(usage, date);
-    const remainingCount = Math.max(0, quota.limit - requestIds.length);
-    if (requestIds.includes(requestId)) return { result: { isGranted: true, remainingCount } };
-    if (remainingCount === 0) return { result: { isGranted: false, remainingCount } };
-    return {
-      result: { isGranted: true, remainingCount: remainingCount - 1 },
-      data: { date, requestIds: [...requestIds, requestId] },
-    };
-  });
+  return updateConditionally(
+    getUsageReference(dependencies, quota),
+    (usage): { result: QuotaReservation; data?: DocumentData } => {
+      const requestIds = parseRequestIds(usage, date);
+      const remainingCount = Math.max(0, quota.limit - requestIds.length);
+      if (requestIds.includes(requestId)) return { result: { isGranted: true, remainingCount } };
+      if (remainingCount === 0) return { result: { isGranted: false, remainingCount } };
+      return {
+        result: { isGranted: true, remainingCount: remainingCount - 1 },
+        data: { date, requestIds: [...requestIds, requestId] },
+      };
+    },
+  );
 }
 
 /** Gives back the use that `reserveQuota` granted to `requestId`. */

@@ -8,10 +8,10 @@ export const PLAN_WEEK_COUNT = 8;
 export const phaseSchema = z.enum(['base', 'build', 'recovery', 'peak', 'taper']);
 export type Phase = z.infer<typeof phaseSchema>;
 
-export const readinessSchema = z.enum(['ready', 'runWalk', 'notReady']);
+const readinessSchema = z.enum(['ready', 'runWalk', 'notReady']);
 export type Readiness = z.infer<typeof readinessSchema>;
 
-export const paceZoneSchema = z.enum(['threshold', 'interval']);
+const paceZoneSchema = z.enum(['threshold', 'interval']);
 export type PaceZone = z.infer<typeof paceZoneSchema>;
 
 export const workIntervalSchema = z.enum([

@@ -1,7 +1,7 @@
-import type { CollectionReference } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 
-import { toInstant } from '@/lib/domain/calendar';
+import { MS_PER_DAY, toInstant } from '@/lib/domain/calendar';
 import { buildPlan, type PlanRequest } from '@/lib/domain/plan/build-plan';
 import { findPlanRequestViolations } from '@/lib/domain/plan/plan-request';
 import { getPlanStartDate } from '@/lib/domain/plan/schedule';
@@ -11,8 +11,9 @@ import {
   type GeneratePlanOutput,
   PLAN_GENERATION_TIMEOUT_MS,
 } from '@/types/functions/plan';
-import { planOutlineSchema } from '@/types/plan';
+import { type Plan, planOutlineSchema } from '@/types/plan';
 
+import { updateConditionally } from '../conditional-update';
 import {
   type DailyQuota,
   getQuotaDate,
@@ -26,18 +27,39 @@ import { requestModelPlan } from './model-plan';
 /** Leaves time for a cold start and the network before the app stops waiting. */
 const MODEL_TIMEOUT_MS = PLAN_GENERATION_TIMEOUT_MS - 7000;
 
-/** One document per generated plan, named by its id. */
-function getOutlines({ firestore }: Dependencies, userId: string): CollectionReference {
-  return firestore.collection(`users/${userId}/planOutlines`);
+/** Holds the date of the account's first generated plan. */
+function getFirstPlanReference({ firestore }: Dependencies, userId: string): DocumentReference {
+  return firestore.doc(`users/${userId}/quotas/firstPlan`);
 }
 
 /** The first plan is not a regeneration, so the day on which it is made allows one more. */
 async function loadQuota(dependencies: Dependencies, userId: string): Promise<DailyQuota> {
-  const earlierPlans = await getOutlines(dependencies, userId)
-    .where('quotaDate', '<', getQuotaDate(dependencies))
-    .limit(1)
-    .get();
-  return { userId, name: 'plan', limit: DAILY_REGENERATION_LIMIT + (earlierPlans.empty ? 1 : 0) };
+  const firstPlan = await getFirstPlanReference(dependencies, userId).get();
+  const isFirstDay = !firstPlan.exists || firstPlan.get('date') === getQuotaDate(dependencies);
+  return { userId, name: 'plan', limit: DAILY_REGENERATION_LIMIT + (isFirstDay ? 1 : 0) };
+}
+
+function getOutlineReference(
+  { firestore }: Dependencies,
+  userId: string,
+  planId: string,
+): DocumentReference {
+  return firestore.doc(`users/${userId}/planOutlines/${planId}`);
+}
+
+/** The outline answers a retry of the same request. Its notes can describe health, so it expires. */
+async function recordGeneration(
+  dependencies: Dependencies,
+  { id, userId, outline }: Plan,
+): Promise<void> {
+  const expiresAt = new Date(dependencies.getNowMs() + MS_PER_DAY);
+  await Promise.all([
+    getOutlineReference(dependencies, userId, id).set({ outline, expiresAt }),
+    updateConditionally(getFirstPlanReference(dependencies, userId), (firstPlan) => ({
+      result: undefined,
+      data: firstPlan ? undefined : { date: getQuotaDate(dependencies) },
+    })),
+  ]);
 }
 
 export async function getPlanQuota(
@@ -66,7 +88,7 @@ export async function generatePlan(
     createdAt: toInstant(dependencies.getNowMs()),
   };
 
-  const reference = getOutlines(dependencies, userId).doc(planId);
+  const reference = getOutlineReference(dependencies, userId, planId);
   const [stored, quota] = await Promise.all([reference.get(), loadQuota(dependencies, userId)]);
   if (stored.exists) {
     const outline = planOutlineSchema.parse(stored.get('outline'));
@@ -78,7 +100,7 @@ export async function generatePlan(
   try {
     const draft = await requestModelPlan(dependencies.model, request, MODEL_TIMEOUT_MS);
     if (draft) {
-      await reference.set({ outline: draft.plan.outline, quotaDate: getQuotaDate(dependencies) });
+      await recordGeneration(dependencies, draft.plan);
       return { status: 'generated', ...draft };
     }
   } catch (error) {

@@ -1,6 +1,7 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 
 import { buildPlan, type PlanRequest } from '@/lib/domain/plan/build-plan';
+import { RACE_WEEK } from '@/lib/domain/plan/plan-limits';
 import { isReadinessHigher } from '@/lib/domain/plan/readiness';
 import { isHardWorkout } from '@/lib/domain/plan/segments';
 import { createTemplatePlan } from '@/lib/domain/plan/template-plan';
@@ -25,7 +26,8 @@ function findPlanErrors(draft: PlanWithWorkouts, template: PlanWithWorkouts): st
   const errors = [
     ...validatePlan(draft),
     ...listHardWeeks(template)
-      .filter((week) => !hardWeeks.includes(week))
+      // The race week may have no room for the workout that the model chose.
+      .filter((week) => week !== RACE_WEEK && !hardWeeks.includes(week))
       .map((week) => `week ${week}: needs at least one hard workout`),
   ];
   if (isReadinessHigher(template.plan.readiness, readiness)) {

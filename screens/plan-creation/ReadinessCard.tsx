@@ -28,7 +28,7 @@ function describeFix(fix: ReadinessFix): string {
       return t('planCreation.readiness.fixes.minutes', { minutes: fix.answers.sessionMinutes });
     case 'day':
       return t('planCreation.readiness.fixes.day', {
-        weekday: t('common.weekdays', { returnObjects: true })[fix.weekday]?.toLowerCase(),
+        weekday: t('common.weekdays', { returnObjects: true })[fix.weekday]?.toLowerCase() ?? '',
       });
     case 'goal':
       return t('planCreation.readiness.fixes.goal', {
