@@ -74,7 +74,7 @@ function TotalsCard({ summary }: { summary: TrainingSummary }): ReactElement {
       <AppText role="heading" variant="heading">
         {t('plan.completion.totals')}
       </AppText>
-      <Row isWrapping gap={0} style={styles.totals}>
+      <Row isWrapping>
         {stats.map((stat) => (
           <Row key={stat.label} style={styles.total}>
             <Stat {...stat} />
@@ -149,6 +149,5 @@ export function PlanCompletionScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
   result: { alignItems: 'center', gap: 0, paddingVertical: spacing.lg },
-  totals: { rowGap: spacing.md },
-  total: { minWidth: '50%' },
+  total: { minWidth: '47%' },
 });

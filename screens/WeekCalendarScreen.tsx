@@ -6,8 +6,11 @@ import { useDraftPlan } from '@/hooks/use-draft-plan';
 import { usePlanState } from '@/hooks/use-plan-state';
 import { useIsPremium, useProfile } from '@/hooks/use-records';
 import { getNotices, type Notice } from '@/lib/domain/adaptation/notices';
-import { isPlanFinished, type PlanState } from '@/lib/domain/plan-changes/plan-state';
-import { getPlanWeek } from '@/lib/domain/plan/schedule';
+import {
+  getUpcomingWorkouts,
+  isPlanFinished,
+  type PlanState,
+} from '@/lib/domain/plan-changes/plan-state';
 
 import { SessionExpiredBanner } from './account/SessionExpiredBanner';
 import { HomeHeader } from './home/HomeHeader';
@@ -17,39 +20,41 @@ import { QuickLinks } from './home/QuickLinks';
 import { PlanStatusCard, PlanStatusView } from './plan/PlanStatusViews';
 import { ReminderPrompt } from './reminders/ReminderPrompt';
 
-/** These change how the runner should train today, so they go above the calendar. */
-const URGENT_NOTICE_KINDS: readonly Notice['kind'][] = ['pain', 'fatigue', 'intensity', 'absence'];
+/** While today's workout is due, only a notice that advises against it may push Start down. */
+function getLeadingNoticeKinds(state: PlanState): Notice['kind'][] {
+  const isWorkoutDue = getUpcomingWorkouts(state)[0]?.date === state.today;
+  return isWorkoutDue ? ['pain', 'absence'] : ['pain', 'absence', 'fatigue', 'intensity'];
+}
 
 function ActivePlan({ state, hasDraft }: { state: PlanState; hasDraft: boolean }): ReactElement {
   const isPremium = useIsPremium();
   const profile = useProfile();
   // A draft already answers the offer of a new plan.
   const notices = getNotices(state, { isPremium, profile: hasDraft ? undefined : profile });
-  const renderNotices = (isUrgent: boolean): ReactElement[] =>
+  const leadingKinds = getLeadingNoticeKinds(state);
+  const renderNotices = (position: 'leading' | 'trailing'): ReactElement[] =>
     notices
-      .filter(({ kind }) => URGENT_NOTICE_KINDS.includes(kind) === isUrgent)
+      .filter(({ kind }) => leadingKinds.includes(kind) === (position === 'leading'))
       .map((notice) => <NoticeCard key={notice.id} state={state} notice={notice} />);
 
   if (isPlanFinished(state)) {
     return (
       <>
-        {renderNotices(true)}
+        {renderNotices('leading')}
         <PlanStatusView status={hasDraft ? 'draft' : 'finished'} />
         <QuickLinks />
       </>
     );
   }
-  const isFirstWeek = getPlanWeek(state.plan.startDate, state.today) <= 1;
   return (
     <>
-      {renderNotices(true)}
-      {isFirstWeek && <InjuryWarning plan={state.plan} />}
+      {renderNotices('leading')}
       {/* The key moves the selection to the new day at midnight. */}
       <PlanCalendar key={`${state.plan.id}:${state.today}`} state={state}>
         {hasDraft && <PlanStatusCard status="replacementDraft" />}
-        {renderNotices(false)}
+        {renderNotices('trailing')}
+        <InjuryWarning plan={state.plan} />
       </PlanCalendar>
-      {!isFirstWeek && <InjuryWarning plan={state.plan} />}
       <ReminderPrompt />
     </>
   );

@@ -30,7 +30,10 @@ test('saving the second strained run lowers a Premium plan to its end', async ()
 
 test.each([
   ['a free runner', undefined],
-  ['an expired subscription', createEntitlement({ expiresAt: '2027-01-12T09:00:00.000Z' })],
+  [
+    'an expired subscription',
+    createEntitlement({ expiresAt: '2027-01-12T09:00:00.000Z', willRenew: false }),
+  ],
 ])('the plan of %s is not changed', async (_, entitlement) => {
   await openAccount({ entitlement });
   await adaptPlan();

@@ -14,7 +14,7 @@ import {
   getTotalDurationS,
   isHardWorkout,
 } from '@/lib/domain/plan/segments';
-import type { Segment, Workout } from '@/types/plan';
+import type { Workout } from '@/types/plan';
 import type { Run } from '@/types/run';
 
 function getIntensityStat(workout: Workout, isPacePreferred: boolean): StatProps {
@@ -30,27 +30,8 @@ function getIntensityStat(workout: Workout, isPacePreferred: boolean): StatProps
   };
 }
 
-/** A continuous run has no steps to chart, so it is drawn as one block per kilometre. */
-function splitByKilometre(segment: Segment, distanceM: number): Segment[] {
-  return Array.from({ length: Math.ceil(distanceM / 1000) }, (_, index) => ({
-    ...segment,
-    distanceM: Math.min(1000, distanceM - index * 1000),
-  }));
-}
-
-function WorkoutChart({ workout }: { workout: Workout }): ReactElement {
-  const category = getWorkoutCategory(workout);
-  const [first] = workout.segments;
-  return workout.segments.length === 1 && first?.distanceM ? (
-    <SegmentChart
-      segments={splitByKilometre(first, first.distanceM)}
-      category={category}
-      height={24}
-    />
-  ) : (
-    <SegmentChart segments={getTargetSegments(workout)} category={category} height={48} />
-  );
-}
+// A continuous run is drawn low, so that its even bars do not read as repeats.
+const CHART_HEIGHTS = { continuous: 24, stepped: 48 };
 
 interface WorkoutStatsProps {
   workout: Workout;
@@ -69,7 +50,11 @@ export function WorkoutStats({
   const minutes = formatNumber(getTotalDurationS(segments) / 60);
   return (
     <>
-      <WorkoutChart workout={workout} />
+      <SegmentChart
+        segments={segments}
+        category={getWorkoutCategory(workout)}
+        height={segments.length === 1 ? CHART_HEIGHTS.continuous : CHART_HEIGHTS.stepped}
+      />
       <StatRow
         stats={[
           { label: t('common.metrics.distance'), value: distance, unit: t('common.units.km') },
