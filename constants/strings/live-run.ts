@@ -84,7 +84,10 @@ export const liveRun = {
   currentLap: 'Volta {{number}} · {{distance}} km',
   lastSplit: 'Último km em {{duration}}',
   cadenceLocked: 'Cadência: recurso Premium',
-  treadmillDistance: 'Ao encerrar, informe a distância que aparece no painel da esteira.',
+  treadmillDistance: {
+    title: 'A distância fica para o fim',
+    message: 'Antes de desligar a esteira, veja no painel quanto você correu.',
+  },
   notices: {
     paused: 'Corrida pausada',
     autoPaused: 'Pausa automática',

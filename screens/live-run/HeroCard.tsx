@@ -38,7 +38,7 @@ export function HeroCard({
   const isCompact = useCompactLayout();
   return (
     <Card accentColor={color} isTinted style={[styles.card, isCompact && styles.compactCard]}>
-      <Row isSpread isWrapping style={styles.heading}>
+      <Row isSpread isWrapping gap={0}>
         <AppText role="heading" variant="captionStrong" color={color} style={styles.title}>
           {title}
         </AppText>
@@ -83,7 +83,6 @@ export function HeroCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   compactCard: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md + 2 },
-  heading: { rowGap: 0, columnGap: spacing.sm },
-  title: { textTransform: 'uppercase', letterSpacing: 0.6 },
+  title: { marginRight: spacing.sm, textTransform: 'uppercase', letterSpacing: 0.6 },
   side: { alignItems: 'flex-end' },
 });

@@ -8,11 +8,11 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Figure } from '@/components/Stat';
+import { StateView } from '@/components/StateView';
 import { formatNumber } from '@/lib/domain/format';
 import { isEffortBased } from '@/lib/domain/plan/effort';
 import { getTreadmillSpeedKmh } from '@/lib/domain/tracking/live-metrics';
 import type { RunState } from '@/lib/domain/tracking/run-state';
-import { RouteFrame, RouteNotice } from '@/screens/route/RouteFrame';
 
 import { summarizeStep } from './step-text';
 import { useCompactLayout } from './use-compact-layout';
@@ -28,9 +28,11 @@ export function TreadmillPanel({ state: { setup, guidance } }: { state: RunState
 
   if (!workout || upcomingSteps.length === 0) {
     return (
-      <RouteFrame style={styles.panel}>
-        <RouteNotice icon={Timer} message={t('liveRun.treadmillDistance')} />
-      </RouteFrame>
+      <StateView
+        icon={Timer}
+        title={t('liveRun.treadmillDistance.title')}
+        message={t('liveRun.treadmillDistance.message')}
+      />
     );
   }
   return (

@@ -13,8 +13,6 @@ const RELOCATION_DELAY_S = 5;
 
 /** The GPS filter's state over one uninterrupted section of a run. */
 export interface Motion {
-  /** The distance of the run when the section began. */
-  startDistanceM: number;
   distanceM: number;
   sample: Sample;
   path: Path;
@@ -29,7 +27,6 @@ export interface Motion {
 export function startMotion(fix: UsableFix, distanceM: number): Motion {
   const sample = createSample(fix, null);
   return {
-    startDistanceM: distanceM,
     distanceM,
     sample,
     path: startPath(sample, distanceM),
@@ -86,7 +83,7 @@ export function advanceMotion(motion: Motion, fix: UsableFix): Motion {
 
   const stopStart = findStopStart(sample);
   if (stopStart && stopStart.timestampMs >= motion.departedAtMs) {
-    const distanceM = Math.max(motion.startDistanceM, measurePathUntilM(motion.path, stopStart));
+    const distanceM = measurePathUntilM(motion.path, stopStart);
     const path = startPath(stopStart, distanceM);
     return { ...motion, distanceM, sample, path, stopStart, outliers: null };
   }

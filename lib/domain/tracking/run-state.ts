@@ -96,15 +96,17 @@ function applyFix(state: RunState, fix: UsableFix): RunState {
     : startMotion(fix, state.totals.distanceM);
   if (motion.outliers) return { ...state, motion };
 
+  // A stop takes back the drift of its first 10 s, but never the distance of a point that stays.
+  const { stopStart } = motion;
+  const keptRoute = stopStart ? removePointsAfter(state.route, stopStart.timestampMs) : state.route;
   const totals = {
-    distanceM: motion.distanceM,
+    distanceM: Math.max(motion.distanceM, keptRoute?.point.distanceM ?? 0),
     movingTimeS: state.totals.movingTimeS + getMovingTimeCorrectionS(state, motion),
     activeTimeS: state.totals.activeTimeS,
   };
   const next = { ...state, motion, totals, lastFixTotals: totals, lastUsableFix: fix };
-  if (motion.stopStart) {
-    const route = removePointsAfter(state.route, motion.stopStart.timestampMs);
-    return { ...next, route, guidance: rewindGuidance(state.guidance, totals) };
+  if (stopStart) {
+    return { ...next, route: keptRoute, guidance: rewindGuidance(state.guidance, totals) };
   }
   const point = {
     timestampMs: fix.timestampMs,
@@ -114,7 +116,7 @@ function applyFix(state: RunState, fix: UsableFix): RunState {
     distanceM: totals.distanceM,
     movingTimeS: totals.movingTimeS,
   };
-  const route = { point, isSectionStart: !motion.sample.previous, previous: state.route };
+  const route = { point, isSectionStart: !motion.sample.previous, previous: keptRoute };
   const splitMarks = addSplitMarks(state.splitMarks, state.lastFixTotals, totals);
   return { ...next, route, splitMarks };
 }
