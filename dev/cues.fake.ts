@@ -2,7 +2,7 @@ import type { CueService } from '@/lib/services/cues';
 
 import { devClock } from './clock.fake';
 
-export interface FakeCueService extends CueService {
+interface FakeCueService extends CueService {
   spokenCues: { timestampMs: number; text: string }[];
   vibrationTimesMs: number[];
 }

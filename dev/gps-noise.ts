@@ -30,7 +30,7 @@ function createGaussianSource(seed: number): () => number {
   return () => Math.sqrt(-2 * Math.log(drawUniform())) * Math.cos(2 * Math.PI * drawUniform());
 }
 
-export type GpsNoiseSource = (
+type GpsNoiseSource = (
   model: GpsNoiseModel,
   trueSpeedMps: number,
 ) => { error: Offset; speedMps: number };

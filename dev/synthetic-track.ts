@@ -10,7 +10,7 @@ const BLOCK_LENGTH_M = 100;
 const SHUTTLE_LENGTH_M = 50;
 
 /** The position after a distance. */
-export type Course = (distanceM: number) => Offset;
+type Course = (distanceM: number) => Offset;
 
 export const COURSES = {
   straight: (distanceM) => ({ eastM: distanceM, northM: 0 }),

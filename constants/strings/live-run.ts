@@ -72,7 +72,7 @@ export const liveRun = {
     target: 'alvo {{range}} /km',
     slower: 'mais lento',
     faster: 'mais rápido',
-    byFeel: 'Vá no seu ritmo, sem olhar o relógio',
+    byFeel: 'Em ritmo de conversa, sem pressa',
     recover: 'À vontade: recupere o fôlego',
     verdict: { onTarget: 'No ritmo', fast: 'Segure', slow: 'Acelere' },
     targetSpeed: 'Alvo em km/h',

@@ -9,7 +9,7 @@ import { deleteRunLog } from '@/lib/storage/run-log';
 import type { RunRecording } from '@/types/run';
 import type { RunLogEntry } from '@/types/tracking';
 
-export type StorageFault = 'full' | 'failed';
+type StorageFault = 'full' | 'failed';
 
 /** The run in progress. It changes with every fix, so screens select `liveRun` instead. */
 export interface RunSession {

@@ -2,7 +2,7 @@ import type { LocationFix } from '@/types/tracking';
 
 import { getDistanceM, getOffset, type Offset } from './geometry';
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 const NOISE_PER_ACCURACY = 0.6;
 const NOISE_PER_JITTER = 9.5;
 const JITTER_SMOOTHING = 0.1;
