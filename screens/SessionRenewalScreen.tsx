@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
 import { showSuccessToast } from '@/components/toast';
+import { useRecordStore } from '@/lib/stores/record-store';
 import { useSessionStore } from '@/lib/stores/session-store';
 import { requestSignInCode, useSignInStore } from '@/lib/stores/sign-in-store';
 
@@ -18,6 +19,7 @@ import { SignInOptions } from './sign-in/SignInOptions';
 export function SessionRenewalScreen(): ReactElement {
   const { t } = useTranslation();
   const email = useSessionStore((state) => state.email);
+  const userId = useRecordStore((state) => state.userId);
   const request = useSignInStore((state) => state.codeRequest);
   const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -29,7 +31,7 @@ export function SessionRenewalScreen(): ReactElement {
 
   function finishRenewal(): void {
     // Another account's credential has switched accounts, and with that replaced every screen.
-    if (useSessionStore.getState().email !== email) return;
+    if (useRecordStore.getState().userId !== userId) return;
     showSuccessToast(t('account.expired.renewed'));
     navigateBack();
   }

@@ -70,8 +70,10 @@ async function findOrCreateUser({ auth }: Dependencies, email: string): Promise<
 /** Whoever registered the address without proving it loses access now that its owner has. */
 async function claimUnverifiedUser({ auth }: Dependencies, user: UserRecord): Promise<void> {
   const providersToUnlink = user.providerData.map(({ providerId }) => providerId);
+  await auth.updateUser(user.uid, { providersToUnlink });
+  // Unlinking the password provider also clears the address.
+  await auth.updateUser(user.uid, { email: user.email, emailVerified: true });
   await auth.revokeRefreshTokens(user.uid);
-  await auth.updateUser(user.uid, { emailVerified: true, providersToUnlink });
 }
 
 export async function verifyCode(

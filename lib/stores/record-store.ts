@@ -95,7 +95,10 @@ export function openRecords(userId: string): Promise<void> {
 
 /** Resolves after the writes that are already queued. Later ones for this account are refused. */
 export function closeRecords(): Promise<void> {
-  return enqueue(() => Promise.resolve(useRecordStore.setState(createEmptyState())));
+  return enqueue(() => {
+    useRecordStore.setState(createEmptyState());
+    return Promise.resolve();
+  });
 }
 
 function publishEnvelopes(updatedEnvelopes: readonly Envelope[]): void {

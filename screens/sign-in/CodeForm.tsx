@@ -40,7 +40,8 @@ export function CodeForm({ request, onSignedIn }: CodeFormProps): ReactElement {
 
   async function submitCode(submittedCode: string): Promise<void> {
     if (submittedCode.length < SIGN_IN_CODE_LENGTH) {
-      return setErrorMessage(t('account.code.incomplete'));
+      setErrorMessage(t('account.code.incomplete'));
+      return;
     }
     setIsVerifying(true);
     setErrorMessage(undefined);

@@ -25,5 +25,7 @@ test('Offline run', async ({ page, app }) => {
   await app.setDevSettings({ isOffline: false });
 
   await expect(page.getByText('No aparelho')).toBeHidden({ timeout: SYNC_TIMEOUT_MS });
+  await page.getByRole('button', { name: /^Corrida livre .* km/ }).click();
+  await expect(page.getByText('Sincronizada')).toBeVisible();
   expect(await readRecords(dependencies, userId, 'run')).toMatchObject([{ rpe: 6 }]);
 });

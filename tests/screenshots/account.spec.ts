@@ -78,6 +78,7 @@ test('a run in conflict', async ({ page, app }) => {
   await page.getByRole('textbox', { name: 'Distância' }).fill('5,2');
   await page.getByRole('textbox', { name: 'Tempo' }).fill('31:10');
   await pressButton(page, /^Salvar/);
+  await page.getByRole('tab', { name: 'Hoje' }).click();
   await pressButton(page, 'Sincronização: Corrida com duas versões');
   await app.capture('sync-conflict');
   await pressButton(page, /^Corrida de/);

@@ -142,6 +142,16 @@ describe('verifyCode', () => {
     expect(results.map(({ status }) => status).sort()).toEqual(['expired', 'verified']);
   });
 
+  test('removes the password of an unverified account with the same address', async () => {
+    const { uid } = await dependencies.auth.createUser({ email, password: 'set-by-someone-else' });
+    await verify(CODE);
+    expect(await dependencies.auth.getUserByEmail(email)).toMatchObject({
+      uid,
+      emailVerified: true,
+      providerData: [],
+    });
+  });
+
   test('refuses a code that a newer one replaced', async () => {
     nowMs += MINUTE_MS;
     dependencies.createSignInCode.mockReturnValue('111111');

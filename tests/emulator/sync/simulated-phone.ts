@@ -12,10 +12,10 @@ function loadAppModules() {
   let modules;
   jest.isolateModules(() => {
     modules = {
-      ...require('@/lib/services/services'),
-      ...require('@/lib/storage/route-storage'),
-      ...require('@/lib/stores/record-store'),
-      ...require('@/lib/stores/sync'),
+      ...jest.requireActual('@/lib/services/services'),
+      ...jest.requireActual('@/lib/storage/route-storage'),
+      ...jest.requireActual('@/lib/stores/record-store'),
+      ...jest.requireActual('@/lib/stores/sync'),
     };
   });
   return modules;
@@ -25,7 +25,7 @@ function loadAppModules() {
 async function createDatabase() {
   let sqlDatabase;
   jest.isolateModules(() => {
-    sqlDatabase = require('@/tests/support/sql-database');
+    sqlDatabase = jest.requireActual('@/tests/support/sql-database');
   });
   await sqlDatabase.loadSqlJs();
   return sqlDatabase.sqlJsDatabase;
