@@ -1,4 +1,4 @@
-// Usage: npm run dev [-- --lan] [-- --runs COUNT]
+// Usage: npm run dev -- [--lan] [--runs COUNT]. The tests pass `--stack test`.
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
@@ -82,6 +82,7 @@ async function startStack(): Promise<void> {
   servers.push(startMetro(stack, { isOpenToLan: options.lan, seedId, modelName }));
   await Promise.all(servers.map((server) => server.ready));
 
+  console.log('Seeding the test logins...');
   await seedTestLogins(createStackDependencies(stack), { seedId, runCount });
   printSummary(stack, options.lan);
   await Promise.race(servers.map((server) => server.exited));

@@ -22,12 +22,14 @@ interface ServerProcessOptions {
   isDetached: boolean;
   /** Matches the output line that the process prints once it accepts requests. */
   readyPattern: RegExp;
-  /** Receives each output line after that one. */
+  /** Matches an earlier line that reports a failure which the process itself survives. */
+  failurePattern?: RegExp;
+  /** Receives each output line once the process is ready. */
   onLine?: (line: string) => void;
 }
 
 export interface ServerProcess {
-  /** Rejects with the last lines of output when the process exits or times out first. */
+  /** Rejects with the last lines of output when the process exits, fails or times out first. */
   ready: Promise<void>;
   exited: Promise<unknown>;
   stop: () => Promise<void>;
@@ -41,6 +43,7 @@ export function startServerProcess(options: ServerProcessOptions): ServerProcess
     detached: options.isDetached,
   });
   const exited = once(child, 'exit');
+  process.once('exit', () => child.kill('SIGINT'));
   const ready = new Promise<void>((resolve, reject) => {
     const startupLines: string[] = [];
     let isReady = false;
@@ -54,6 +57,7 @@ export function startServerProcess(options: ServerProcessOptions): ServerProcess
         return;
       }
       startupLines.push(line);
+      if (options.failurePattern?.test(line)) rejectWithOutput('failed');
       isReady = options.readyPattern.test(line);
       if (isReady) resolve();
     };

@@ -75,6 +75,7 @@ export async function startEmulators(stack: Stack, appHost: string): Promise<Ser
     isDetached: true,
     // The last line of the banner that follows "All emulators ready".
     readyPattern: /Issues\? Report them/,
+    failurePattern: /Failed to load function definition/,
     onLine: (line) => {
       if (!ROUTINE_LOG_LINE.test(stripVTControlCharacters(line))) console.log(`[firebase] ${line}`);
     },
