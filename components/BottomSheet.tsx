@@ -39,6 +39,7 @@ export function BottomSheet({
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <Pressable
           accessible={false}
+          tabIndex={-1}
           onPress={onClose}
           style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
         />

@@ -58,7 +58,7 @@ export const legal = {
       },
       {
         title: 'Inteligência artificial',
-        body: 'Só com a sua permissão, enviamos a um fornecedor de IA suas respostas de treino, o plano, o resumo das corridas recentes e o que você escreve ao treinador ou sobre suas lesões. Nunca enviamos o nome e o e-mail da sua conta nem suas coordenadas. Sem a permissão, o plano básico é montado no próprio celular.',
+        body: 'Só com a sua permissão, enviamos a um fornecedor de IA suas respostas de treino, o plano, o resumo das corridas recentes (inclusive as importadas do app de saúde) e o que você escreve ao treinador ou sobre suas lesões. Nunca enviamos o nome e o e-mail da sua conta nem suas coordenadas. Sem a permissão, o plano básico é montado no próprio celular.',
       },
       {
         title: 'App Saúde e Health Connect',
@@ -70,7 +70,7 @@ export const legal = {
       },
       {
         title: 'Por quanto tempo',
-        body: 'Enquanto sua conta existir. Ao excluí-la, apagamos seus dados do servidor e deste celular. O código de acesso vale por 10 minutos, e para evitar abusos guardamos por pouco tempo uma versão embaralhada do e-mail e do endereço de rede que o pediu.',
+        body: 'Enquanto sua conta existir. Ao excluí-la, apagamos seus dados do servidor e deste celular. Para não repetir um pedido, o servidor guarda cada resposta da IA por cerca de 7 dias, mesmo se você retirar um consentimento. O código de acesso vale por 10 minutos, e para evitar abusos guardamos por pouco tempo uma versão embaralhada do e-mail e do endereço de rede que o pediu.',
       },
       {
         title: 'Seus direitos',

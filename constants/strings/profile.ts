@@ -67,7 +67,7 @@ export const profile = {
     withdraw: 'Retirar autorização',
     withdrawTitle: 'Retirar a autorização?',
     withdrawMessage:
-      'Vamos apagar seu perfil, planos, corridas, percursos e conversas, neste celular e no servidor. Não dá para desfazer. A conta e a assinatura continuam. Se quiser uma cópia, exporte seus dados antes.',
+      'Vamos apagar seu perfil, planos, corridas, percursos e conversas, neste celular e no servidor, onde as cópias das respostas da IA expiram em cerca de 7 dias. Não dá para desfazer. A conta e a assinatura continuam. Se quiser uma cópia, exporte seus dados antes.',
     withdrawConfirm: 'Retirar e apagar meus dados',
     withdrawn: 'Seus dados de saúde foram apagados',
     documents: 'Documentos',

@@ -18,7 +18,7 @@ it('carries a rounded second into the minutes', () => {
 });
 
 it('shows a dash for an unknown pace', () => {
-  expect(formatPace(null)).toBe('–:––');
+  expect(formatPace(null)).toBe('-:--');
 });
 
 it.each([

@@ -27,7 +27,7 @@ const MAX_SHOWN_PACE_SEC_PER_KM = 3599;
 
 /** `330` is `5:30`. An unknown pace (null or 0) is a dash. */
 export function formatPace(paceSecPerKm: number | null): string {
-  if (!paceSecPerKm || paceSecPerKm > MAX_SHOWN_PACE_SEC_PER_KM) return '–:––';
+  if (!paceSecPerKm || paceSecPerKm > MAX_SHOWN_PACE_SEC_PER_KM) return '-:--';
   return formatDuration(paceSecPerKm);
 }
 

@@ -16,8 +16,7 @@ import { getServices } from '@/lib/services/services';
 import { defineAccountValue } from '@/lib/storage/account-values';
 import type { HealthAccess, HealthRun } from '@/types/health';
 
-import { useDeviceStore } from './device-store';
-import { subscribeToForeground } from './foreground';
+import { useDeviceStore, subscribeToForeground } from './device-store';
 import { getPlanState } from './plan-state';
 import { selectProfile, selectSettings } from './record-selectors';
 import { getRecords, getUserId, isRecordDeleted, saveRecord, useRecordStore } from './record-store';

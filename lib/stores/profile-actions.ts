@@ -10,6 +10,7 @@ import { trainingProfileSchema } from '@/types/profile';
 import type { QuizAnswers } from '@/types/quiz';
 import { type RecordChange, SINGLETON_ID } from '@/types/records';
 
+import { saveChatDraft } from './chat-draft';
 import { selectConsent, selectProfile } from './record-selectors';
 import { getRecords, getUserId, saveChanges } from './record-store';
 import { deleteRuns } from './run-actions';
@@ -54,6 +55,7 @@ export async function withdrawHealthConsent(): Promise<void> {
   await recordConsent('ai', false);
   await recordConsent('healthData', false);
   await savedQuizDraft.remove(getUserId());
+  await saveChatDraft('');
   await deleteRuns([...getRecords().run.keys()]);
   await saveChanges(
     HEALTH_COLLECTIONS.flatMap((collection) =>

@@ -9,7 +9,7 @@ import { getServices } from '@/lib/services/services';
 import { defineAccountValue } from '@/lib/storage/account-values';
 import { SINGLETON_ID } from '@/types/records';
 
-import { subscribeToForeground } from './foreground';
+import { subscribeToForeground } from './device-store';
 import { getPlanState } from './plan-state';
 import { selectSettings } from './record-selectors';
 import { getRecords, getUserId, useRecordStore } from './record-store';

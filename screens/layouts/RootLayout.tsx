@@ -7,7 +7,6 @@ import { Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { ToastHost } from '@/components/ToastHost';
@@ -30,24 +29,22 @@ export function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <PaperThemeProvider theme={paperTheme}>
-        <ThemeProvider value={navigationTheme}>
-          <StatusBar style="light" />
-          <Stack screenOptions={STACK_OPTIONS}>
-            <Stack.Protected guard={status === 'signedIn'}>
-              <Stack.Screen name="(signed-in)" />
-            </Stack.Protected>
-            <Stack.Protected guard={status === 'restoring'}>
-              <Stack.Screen name="restore" />
-            </Stack.Protected>
-            <Stack.Protected guard={status === 'signedOut'}>
-              <Stack.Screen name="(signed-out)" />
-            </Stack.Protected>
-          </Stack>
-          <ToastHost />
-        </ThemeProvider>
-      </PaperThemeProvider>
-    </GestureHandlerRootView>
+    <PaperThemeProvider theme={paperTheme}>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style="light" />
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Protected guard={status === 'signedIn'}>
+            <Stack.Screen name="(signed-in)" />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'restoring'}>
+            <Stack.Screen name="restore" />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'signedOut'}>
+            <Stack.Screen name="(signed-out)" />
+          </Stack.Protected>
+        </Stack>
+        <ToastHost />
+      </ThemeProvider>
+    </PaperThemeProvider>
   );
 }
