@@ -1,5 +1,5 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useState } from 'react';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -9,20 +9,26 @@ import { colors } from '@/constants/theme';
 
 import type { DateTimePickerProps } from './date-time-picker';
 
-function AndroidDialogPicker(props: DateTimePickerProps): ReactElement {
-  return (
-    <NativePicker
-      mode={props.mode}
-      value={props.initialValue}
-      minimumDate={props.minimumDate}
-      maximumDate={props.maximumDate}
-      is24Hour
-      onValueChange={(_event, value) => {
-        props.onConfirm(value);
-      }}
-      onDismiss={props.onCancel}
-    />
+// The library's component reopens the dialog, and resets its selection, on every render.
+function AndroidDialogPicker(props: DateTimePickerProps): null {
+  const { mode } = props;
+  const handleConfirm = useEffectEvent((value: Date) => props.onConfirm(value));
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: props.initialValue,
+      minimumDate: props.minimumDate,
+      maximumDate: props.maximumDate,
+      is24Hour: true,
+      onValueChange: (_event, value) => handleConfirm(value),
+      onDismiss: props.onCancel,
+    }),
   );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
 }
 
 function IosSheetPicker(props: DateTimePickerProps): ReactElement {
