@@ -149,6 +149,7 @@ export function createAppConfig(imageDirectory: string): ExpoConfig {
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map(qualifyPermission),
     },
     plugins: getPlugins(imageDirectory),
+    experiments: { typedRoutes: true },
     extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   };
   return withoutBackgroundFetch(withAsyncStorageSize(config));

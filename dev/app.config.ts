@@ -10,6 +10,8 @@ export default function getDevAppConfig(): ExpoConfig {
     ...createAppConfig('../assets/images'),
     name: 'Passada Dev',
     platforms: ['ios', 'android', 'web'],
+    // Route types come from the root project, which holds app/.
+    experiments: { typedRoutes: false },
     web: { lang: 'pt-BR' },
   };
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { getServices } from '@/lib/services/services';
@@ -8,7 +8,7 @@ export function useReminderNavigation(): void {
   useEffect(
     () =>
       getServices().notifications.subscribeToTaps((path) => {
-        router.navigate(path);
+        router.navigate(path as Href);
       }),
     [],
   );

@@ -7,7 +7,7 @@ import { type BuildContext, context } from 'esbuild';
 import backendPackage from '@/backend/package.json';
 
 import { type ServerProcess, startServerProcess } from './child-process';
-import { getStackPath } from './paths';
+import { DEV_DATA_DIRECTORY, getStackPath } from './paths';
 import { LOOPBACK_HOST, type Stack } from './stacks';
 
 // The CLI's progress messages ("i", "✔") and the functions library's line for every call.
@@ -61,7 +61,7 @@ export async function startEmulators(stack: Stack, appHost: string): Promise<Ser
   await writeJson(getStackPath(stack, 'cli/configstore/firebase-tools.json'), {
     motd: { fetched: Date.now() },
   });
-  const dataArgs = stack.name === 'dev' ? ['--import', 'emulator-data', '--export-on-exit'] : [];
+  const dataArgs = stack.name === 'dev' ? ['--import', DEV_DATA_DIRECTORY, '--export-on-exit'] : [];
   return startServerProcess({
     command: 'firebase',
     args: [
