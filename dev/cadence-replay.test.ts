@@ -19,3 +19,12 @@ test('gives one value per complete 10 s window', () => {
 test('names the line that is not numeric', () => {
   expect(() => replayCadence('timestampMs,x,y,z\n0,0,0,1\n20,,0,1')).toThrow('Line 3');
 });
+
+test.each([
+  ['seconds', 0.02],
+  ['nanoseconds', 20_000_000],
+])('refuses timestamps in %s', (_, timestamp) => {
+  expect(() => replayCadence(`timestampMs,x,y,z\n0,0,0,1\n${timestamp},0,0,1`)).toThrow(
+    'milliseconds',
+  );
+});
