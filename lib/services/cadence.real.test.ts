@@ -17,7 +17,11 @@ jest.mock('expo-sensors', () => ({
     setUpdateInterval: jest.fn(),
     addListener: jest.fn(),
   },
-  Pedometer: { isAvailableAsync: jest.fn(), requestPermissionsAsync: jest.fn() },
+  Pedometer: {
+    isAvailableAsync: jest.fn(),
+    getPermissionsAsync: jest.fn(),
+    requestPermissionsAsync: jest.fn(),
+  },
 }));
 
 beforeEach(() => {
@@ -26,6 +30,7 @@ beforeEach(() => {
   Accelerometer.isAvailableAsync.mockResolvedValue(true);
   Accelerometer.addListener.mockReturnValue({ remove: removeListener });
   Pedometer.isAvailableAsync.mockResolvedValue(true);
+  Pedometer.getPermissionsAsync.mockResolvedValue({ granted: false });
   Pedometer.requestPermissionsAsync.mockResolvedValue({ granted: true });
   mockStepCounter.start.mockReturnValue(true);
 });
@@ -95,6 +100,13 @@ if (Platform.OS === 'ios') {
     Pedometer.requestPermissionsAsync.mockResolvedValue({ granted: false });
     await startService();
     expect(mockStepCounter.start).not.toHaveBeenCalled();
+  });
+
+  test('starts the step counter on an earlier grant when no prompt can be shown', async () => {
+    Pedometer.getPermissionsAsync.mockResolvedValue({ granted: true });
+    Pedometer.requestPermissionsAsync.mockResolvedValue({ granted: false });
+    await startService();
+    expect(mockStepCounter.start).toHaveBeenCalledTimes(1);
   });
 
   test('releases the step counter on stop', async () => {

@@ -44,6 +44,14 @@ function createAccelerometerSource(): CadenceService {
   };
 }
 
+/** With no Activity, as in a headless restart, a request is denied even after an earlier grant. */
+async function requestActivityPermission(): Promise<boolean> {
+  return (
+    (await Pedometer.getPermissionsAsync()).granted ||
+    (await Pedometer.requestPermissionsAsync()).granted
+  );
+}
+
 /** Android's hardware step counter, which keeps counting while the screen is locked. */
 function createStepCounterSource(): CadenceService {
   const stepCounter = getStepCounterModule();
@@ -51,7 +59,7 @@ function createStepCounterSource(): CadenceService {
   return {
     start: async () =>
       (await Pedometer.isAvailableAsync()) &&
-      (await Pedometer.requestPermissionsAsync()).granted &&
+      (await requestActivityPermission()) &&
       stepCounter.start(),
     stop: () => {
       stepCounter.stop();

@@ -51,7 +51,10 @@ function CenteredMarker(props: { coordinate: Coordinate; children: ReactNode }):
   );
 }
 
-/** The map takes no gestures, because it sits inside scrolling screens. */
+/**
+ * The map takes no gestures, because it sits inside scrolling screens. `loadingEnabled` stays off:
+ * its overlay covers the route until the tiles load, which offline they never do.
+ */
 export function NativeRouteMap({ drawing, isLive }: RouteMapProps): ReactElement {
   const region = useMemo(() => getRegion(drawing.sections.flat()), [drawing]);
   const polylines = useMemo(
@@ -64,9 +67,6 @@ export function NativeRouteMap({ drawing, isLive }: RouteMapProps): ReactElement
       region={region}
       userInterfaceStyle="dark"
       customMapStyle={GOOGLE_MAP_STYLE}
-      loadingEnabled
-      loadingBackgroundColor={colors.mapLand}
-      loadingIndicatorColor={colors.accent}
       scrollEnabled={false}
       zoomEnabled={false}
       rotateEnabled={false}
@@ -81,8 +81,6 @@ export function NativeRouteMap({ drawing, isLive }: RouteMapProps): ReactElement
           coordinates={coordinates}
           strokeColor={colors.accent}
           strokeWidth={4}
-          lineCap="round"
-          lineJoin="round"
         />
       ))}
       {drawing.kmMarkers.map((marker) => (
