@@ -97,6 +97,25 @@ test('refuses a start in the future', async () => {
   expect(await saveRun()).toBeUndefined();
 });
 
+test('refuses a start that makes the run end in the future', async () => {
+  await openManualLog();
+  await fillTotals();
+  await pickValue(/Início/, 'HH:MM', '06:50');
+  expect(await saveRun()).toBeUndefined();
+});
+
+test('a two-hour run starts two hours ago by default', async () => {
+  await openManualLog();
+  await fillTotals('20', '2h');
+  expect((await saveRun()).startedAt).toBe('2027-01-12T08:00:00.000Z');
+});
+
+test('shows the records that the totals would set before they are saved', async () => {
+  await openManualLog();
+  await fillTotals('10', '30');
+  expect(screen.getByLabelText('5 km: 15:00')).toBeOnTheScreen();
+});
+
 test('asks before discarding what was typed', async () => {
   await openManualLog();
   await fillTotals();

@@ -18,25 +18,24 @@ import { getWorkoutTitle } from '@/constants/workout-text';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { formatDate } from '@/lib/domain/format-date';
 import { isWorkoutCompletedBy } from '@/lib/domain/plan/workout-status';
-import { getServices } from '@/lib/services/services';
 import { saveRecord } from '@/lib/stores/record-store';
 
 import { StartFields } from './manual-run/StartFields';
 import { useManualRunForm } from './manual-run/use-manual-run-form';
 import { DistanceField } from './runs/DistanceField';
 import { RatingForm } from './runs/RatingForm';
+import { RunRecordsCard } from './runs/RunRecordsCard';
 import { RunStatRow } from './runs/RunStatRow';
 
 export function ManualRunScreen(): ReactElement {
   const { t } = useTranslation();
   const { workoutId } = useLocalSearchParams<{ workoutId?: string }>();
-  const { values, updateValues, isEdited, distanceError, durationError, workout, run } =
-    useManualRunForm(workoutId);
+  const form = useManualRunForm(workoutId);
+  const { values, updateValues, distanceError, durationError, workout, run } = form;
   const scrollRef = useRef<ScrollView>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const leaveGuard = useLeaveGuard(isEdited && !isSaved);
-  const isStartInFuture = (): boolean => values.startedAtMs > getServices().clock.getNowMs();
+  const leaveGuard = useLeaveGuard(form.isEdited && !isSaved);
 
   useEffect(() => {
     if (isSaved) router.dismissTo(workoutId ? '/' : '/runs');
@@ -44,7 +43,7 @@ export function ManualRunScreen(): ReactElement {
 
   const saveRun = async (): Promise<void> => {
     setHasSubmitted(true);
-    if (!run || isStartInFuture()) {
+    if (!run || form.isEndInFuture()) {
       scrollRef.current?.scrollTo({ y: 0 });
       return;
     }
@@ -87,10 +86,11 @@ export function ManualRunScreen(): ReactElement {
         <AppText variant="caption">{t('runs.manual.durationHint')}</AppText>
       )}
       <StartFields
-        startedAtMs={values.startedAtMs}
-        error={isStartInFuture() ? t('runs.manual.startInFuture') : undefined}
-        onChange={(startedAtMs) => updateValues({ startedAtMs })}
+        startedAtMs={form.startedAtMs}
+        error={form.isEndInFuture() ? t('runs.manual.endInFuture') : undefined}
+        onChange={(pickedStartMs) => updateValues({ pickedStartMs })}
       />
+      {run && <RunRecordsCard run={run} isNew />}
       <View>
         <CheckboxRow
           label={t('runs.manual.treadmill')}

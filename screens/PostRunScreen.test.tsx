@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import * as routeStorage from '@/lib/storage/route-storage';
 import { getRecords } from '@/lib/stores/record-store';
 import { useTrackingStore } from '@/lib/stores/tracking-store';
 import { createRecording, createSegmentResult } from '@/tests/support/recordings';
@@ -94,6 +95,14 @@ test('a run with almost no distance can be discarded', async () => {
   await rateAndSave();
   await press('Descartar corrida');
   expect([getSavedRun(), useTrackingStore.getState().recording]).toEqual([undefined, null]);
+});
+
+test('a failed discard does not offer to save the run instead', async () => {
+  await openPostRun(ACCIDENTAL_RECORDING);
+  await rateAndSave();
+  jest.spyOn(routeStorage, 'deleteRoutes').mockRejectedValueOnce(new Error('disk I/O error'));
+  await press('Descartar corrida');
+  expect(screen.queryByRole('button', { name: 'Tentar de novo' })).toBeNull();
 });
 
 test('a run with almost no distance can be kept', async () => {

@@ -53,6 +53,19 @@ test('shows a repeat against its target', async () => {
   );
 });
 
+test('a repeat that was cut short is incomplete, not skipped', async () => {
+  const segmentResults = [{}, { distanceM: 250, durationS: 80, isSkipped: true }].map(
+    createSegmentResult,
+  );
+  await renderRunDetail({ workoutId: 'intervals-1', segmentResults });
+  expect(screen.getByRole('group', { name: 'Tiro 2' })).toHaveTextContent(/Incompleto/);
+});
+
+test('explains the records of a run that has only totals', async () => {
+  await renderRunDetail({ isTreadmill: true });
+  expect(screen.getByText(/pelo ritmo médio/)).toBeOnTheScreen();
+});
+
 test('shows the laps', async () => {
   await renderRunDetail({ laps: [{ distanceM: 400, durationS: 120 }] });
   expect(screen.getByRole('group', { name: 'Volta 1' })).toHaveTextContent(/5:00/);

@@ -34,7 +34,8 @@ export const runs = {
       longest: 'Mais longa',
     },
     explanation:
-      'Vale o seu trecho mais rápido em cada distância, mesmo no meio de uma corrida mais longa.',
+      'Vale o seu trecho mais rápido em cada distância, sem as pausas. Um recorde errado sai quando você exclui a corrida dele.',
+    fromAveragePace: 'Tempos calculados pelo ritmo médio desta corrida.',
   },
   rating: {
     effortQuestion: 'Como foi o esforço?',
@@ -82,12 +83,14 @@ export const runs = {
         message:
           'A corrida fica no seu histórico, mas não dá para avaliar depois. O esforço e o cansaço ajudam a ajustar os próximos treinos.',
         confirm: 'Salvar sem avaliar',
+        complete: 'Avaliar agora',
       },
       noDistance: {
         title: 'Salvar sem a distância?',
         message:
           'A corrida fica no seu histórico só com o tempo, sem ritmo nem calorias. Não dá para completar depois.',
         confirm: 'Salvar só o tempo',
+        complete: 'Informar a distância',
       },
       negligible: {
         title: 'Guardar esta corrida?',
@@ -122,7 +125,7 @@ export const runs = {
     durationPlaceholder: '00:00',
     durationHint: 'Tempo em minutos (30), com segundos (25:48) ou com horas (1:05:30).',
     treadmill: 'Foi na esteira',
-    startInFuture: 'Esse horário ainda não chegou.',
+    endInFuture: 'Com esse início, a corrida ainda não teria terminado.',
     linkWorkout: 'Contar para o treino {{title}} ({{date}})',
     partialWorkout: 'Com menos da metade do previsto, o treino segue em aberto.',
     discard: {
@@ -159,6 +162,7 @@ export const runs = {
     segments: 'Etapas do treino',
     target: 'alvo {{range}}',
     verdicts: { onTarget: 'No ritmo', fast: 'Rápido', slow: 'Lento', skipped: 'Pulado' },
+    incomplete: 'Incompleto',
     more: 'Detalhes',
     workout: 'Treino do plano',
     elapsedTime: 'Tempo com as pausas',

@@ -12,8 +12,9 @@ import { clearRecording } from './tracking-store';
  */
 export async function saveRecordedRun(run: Run, route: Route): Promise<void> {
   if (!getRecords().run.has(run.id)) {
-    if (run.routeThumbnail !== null)
+    if (run.routeThumbnail !== null) {
       await writeEncodedRoute(run.userId, run.id, encodeRoute(route));
+    }
     await saveRecord('run', run.id, run);
   }
   await clearRecording();

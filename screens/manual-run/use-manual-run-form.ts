@@ -12,15 +12,16 @@ import {
 } from '@/lib/domain/runs/run-entry';
 import { findOpenWorkout } from '@/lib/domain/runs/workout-link';
 import { getServices } from '@/lib/services/services';
-import { getToday } from '@/lib/stores/device-store';
 import { useRecordStore } from '@/lib/stores/record-store';
 import type { Workout } from '@/types/plan';
 import type { Run, RunRating } from '@/types/run';
 
-const DEFAULT_START_OFFSET_MS = 3_600_000;
+const MS_PER_MINUTE = 60_000;
+const DEFAULT_START_OFFSET_MS = 60 * MS_PER_MINUTE;
 
 interface ManualRunValues {
-  startedAtMs: number;
+  /** Null until the runner picks a date or a time. */
+  pickedStartMs: number | null;
   distanceText: string;
   durationText: string;
   isTreadmill: boolean;
@@ -28,10 +29,22 @@ interface ManualRunValues {
   rating: RunRating;
 }
 
+const INITIAL_VALUES: ManualRunValues = {
+  pickedStartMs: null,
+  distanceText: '',
+  durationText: '',
+  isTreadmill: false,
+  isLinked: true,
+  rating: NO_RATING,
+};
+
 interface ManualRunForm {
   values: ManualRunValues;
   updateValues: (changes: Partial<ManualRunValues>) => void;
   isEdited: boolean;
+  startedAtMs: number;
+  /** Reads the clock, so its answer can change between renders. */
+  isEndInFuture: () => boolean;
   distanceError: EntryError | undefined;
   durationError: EntryError | undefined;
   /** The workout that the run can be linked to: the given one, or else the open one on its date. */
@@ -40,20 +53,21 @@ interface ManualRunForm {
   run: Run | null;
 }
 
-/** An hour ago but still today, or the same time on the date of a workout that has passed. */
-function createInitialValues(workout: Workout | undefined): ManualRunValues {
-  const today = getToday();
+/**
+ * An hour ago but still today, or the same time on the date of a workout that has passed. It is
+ * earlier when the run would otherwise end after `nowMs`.
+ */
+function getDefaultStartMs(
+  nowMs: number,
+  durationMs: number,
+  workout: Workout | undefined,
+): number {
+  const today = toCalendarDate(nowMs);
   const midnightMs = toLocalDateTime(today, '00:00').getTime();
-  const recentMs = Math.max(midnightMs, getServices().clock.getNowMs() - DEFAULT_START_OFFSET_MS);
+  const time = formatTimeOfDay(Math.max(midnightMs, nowMs - DEFAULT_START_OFFSET_MS));
   const date = workout && workout.date < today ? workout.date : today;
-  return {
-    startedAtMs: toLocalDateTime(date, formatTimeOfDay(recentMs)).getTime(),
-    distanceText: '',
-    durationText: '',
-    isTreadmill: false,
-    isLinked: true,
-    rating: NO_RATING,
-  };
+  const latestStartMs = Math.floor((nowMs - durationMs) / MS_PER_MINUTE) * MS_PER_MINUTE;
+  return Math.min(toLocalDateTime(date, time).getTime(), latestStartMs);
 }
 
 export function useManualRunForm(workoutId: string | undefined): ManualRunForm {
@@ -62,20 +76,23 @@ export function useManualRunForm(workoutId: string | undefined): ManualRunForm {
   const givenWorkout = useRecordStore((state) => state.records.workout.get(workoutId ?? ''));
   // One id for every attempt, so that a repeated save cannot store the run twice.
   const [runId] = useState(() => randomUUID());
-  const [initialValues] = useState(() => createInitialValues(givenWorkout));
-  const [values, setValues] = useState(initialValues);
+  const { clock } = getServices();
+  const [openedAtMs] = useState(() => clock.getNowMs());
+  const [values, setValues] = useState(INITIAL_VALUES);
 
   const distance = parseDistanceField(values.distanceText);
   const duration = parseDurationField(values.durationText, distance.value);
-  const workout =
-    givenWorkout ?? findOpenWorkout(workoutProgress, toCalendarDate(values.startedAtMs));
+  const durationMs = (duration.value ?? 0) * 1000;
+  const startedAtMs =
+    values.pickedStartMs ?? getDefaultStartMs(openedAtMs, durationMs, givenWorkout);
+  const workout = givenWorkout ?? findOpenWorkout(workoutProgress, toCalendarDate(startedAtMs));
   const run =
     profile && !distance.error && !duration.error
       ? createRunFromTotals({
           id: runId,
           userId: profile.userId,
           source: 'manual',
-          startedAtMs: values.startedAtMs,
+          startedAtMs,
           distanceM: distance.value,
           movingTimeS: duration.value,
           isTreadmill: values.isTreadmill,
@@ -88,7 +105,9 @@ export function useManualRunForm(workoutId: string | undefined): ManualRunForm {
   return {
     values,
     updateValues: (changes) => setValues((current) => ({ ...current, ...changes })),
-    isEdited: values !== initialValues,
+    isEdited: values !== INITIAL_VALUES,
+    startedAtMs,
+    isEndInFuture: () => startedAtMs + durationMs > clock.getNowMs(),
     distanceError: distance.error,
     durationError: duration.error,
     workout,

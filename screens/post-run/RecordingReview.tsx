@@ -52,20 +52,28 @@ export function RecordingReview({ recording, weightKg }: RecordingReviewProps): 
   );
   const run = { ...unratedRun, ...rating };
 
-  const closeAfter = async (operation: Promise<void>, successMessage: string): Promise<void> => {
+  const saveRun = async (): Promise<void> => {
     try {
-      await operation;
-      showSuccessToast(successMessage);
-      setPrompt(null);
-      setIsClosed(true);
+      await saveRecordedRun(run, recording.route);
     } catch (error) {
       setPrompt(isStorageFullError(error) ? 'storageFull' : 'unexpected');
+      return;
     }
+    showSuccessToast(t('runs.saved'));
+    setPrompt(null);
+    setIsClosed(true);
   };
-  const saveRun = (): Promise<void> =>
-    closeAfter(saveRecordedRun(run, recording.route), t('runs.saved'));
-  const discardRun = (): Promise<void> =>
-    closeAfter(discardRecordedRun(run.id), t('runs.review.discarded'));
+  const discardRun = async (): Promise<void> => {
+    setPrompt(null);
+    await discardRecordedRun(run.id);
+    showSuccessToast(t('runs.review.discarded'));
+    setIsClosed(true);
+  };
+  const showMissingField = (): void => {
+    if (prompt === 'unrated') scrollRef.current?.scrollToEnd();
+    else scrollRef.current?.scrollTo({ y: 0 });
+    setPrompt(null);
+  };
 
   const { isPending, handlePress: requestSave } = usePressHandler(async () => {
     const nextPrompt = getSavePrompt(run);
@@ -113,6 +121,7 @@ export function RecordingReview({ recording, weightKg }: RecordingReviewProps): 
           run={run}
           onSave={saveRun}
           onDiscard={discardRun}
+          onComplete={showMissingField}
           onClose={() => setPrompt(null)}
         />
       )}

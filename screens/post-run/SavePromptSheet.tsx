@@ -21,13 +21,48 @@ interface SavePromptSheetProps {
   run: Run;
   onSave: () => Promise<void>;
   onDiscard: () => Promise<void>;
+  /** Leads to the field that the prompt is about. */
+  onComplete: () => void;
   onClose: () => void;
 }
 
-export function SavePromptSheet(props: SavePromptSheetProps): ReactElement {
-  const { prompt, run, onSave, onDiscard, onClose } = props;
+function PromptActions(props: SavePromptSheetProps): ReactElement {
+  const { prompt, onSave, onDiscard, onComplete, onClose } = props;
   const { t } = useTranslation();
-  const isFailure = prompt === 'storageFull' || prompt === 'unexpected';
+  switch (prompt) {
+    case 'negligible':
+      return (
+        <>
+          <Button label={t('runs.review.prompts.negligible.confirm')} onPress={onSave} />
+          <Button label={t('runs.review.discard')} variant="danger" onPress={onDiscard} />
+        </>
+      );
+    case 'noDistance':
+    case 'unrated':
+      return (
+        <>
+          <Button label={t(`runs.review.prompts.${prompt}.complete`)} onPress={onComplete} />
+          <Button
+            label={t(`runs.review.prompts.${prompt}.confirm`)}
+            variant="ghost"
+            onPress={onSave}
+          />
+        </>
+      );
+    case 'storageFull':
+    case 'unexpected':
+      return (
+        <>
+          <Button label={t('common.retry')} onPress={onSave} />
+          <Button label={t('runs.review.stay')} variant="ghost" onPress={onClose} />
+        </>
+      );
+  }
+}
+
+export function SavePromptSheet(props: SavePromptSheetProps): ReactElement {
+  const { prompt, run, onClose } = props;
+  const { t } = useTranslation();
   // One sheet serves every prompt, because iOS cannot swap two modals in the same render.
   return (
     <BottomSheet
@@ -38,15 +73,7 @@ export function SavePromptSheet(props: SavePromptSheetProps): ReactElement {
       })}
       onClose={onClose}
     >
-      <Button
-        label={isFailure ? t('common.retry') : t(`runs.review.prompts.${prompt}.confirm`)}
-        onPress={onSave}
-      />
-      {prompt === 'negligible' ? (
-        <Button label={t('runs.review.discard')} variant="danger" onPress={onDiscard} />
-      ) : (
-        <Button label={t('runs.review.stay')} variant="ghost" onPress={onClose} />
-      )}
+      <PromptActions {...props} />
     </BottomSheet>
   );
 }

@@ -6,14 +6,14 @@ import { AppText } from '@/components/AppText';
 import { colors, radii, spacing } from '@/constants/theme';
 
 interface RouteFrameProps {
-  /** Give it a height, a `flex` or an `aspectRatio`. */
-  style?: StyleProp<ViewStyle>;
+  /** Must give the frame a height. */
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The surface that holds a route, or the notice that replaces it. */
 export function RouteFrame({ style, children }: RouteFrameProps): ReactElement {
-  return <View style={[styles.frame, style ?? styles.defaultSize]}>{children}</View>;
+  return <View style={[styles.frame, style]}>{children}</View>;
 }
 
 interface RouteNoticeProps {
@@ -43,6 +43,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.mapLand,
     overflow: 'hidden',
   },
-  defaultSize: { height: 200 },
   notice: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xxl },
 });

@@ -38,8 +38,8 @@ interface RunRouteProps {
   /** Each new array redraws the whole route, so change a live one only every few seconds. */
   route: Route;
   isLive?: boolean;
-  /** Replaces the default height. */
-  style?: StyleProp<ViewStyle>;
+  /** Must give the frame a height. */
+  style: StyleProp<ViewStyle>;
 }
 
 /** The route on the map where there is one, and otherwise as an SVG drawing. */

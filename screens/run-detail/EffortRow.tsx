@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import { Figure } from '@/components/Stat';
-import { colors, radii } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { describeDistance } from '@/constants/workout-text';
 import { formatDuration, formatPace } from '@/lib/domain/format';
 import { calculatePace } from '@/lib/domain/run-metrics';
@@ -30,7 +30,7 @@ export function EffortRow(props: EffortRowProps): ReactElement {
       <View style={styles.lines}>
         <Row isSpread isWrapping gap={0}>
           <AppText variant="bodyStrong">{title}</AppText>
-          <Row gap={8}>
+          <Row gap={spacing.sm} style={styles.result}>
             {verdict && (
               <AppText variant="captionStrong" color={verdict.color}>
                 {verdict.label}
@@ -63,4 +63,5 @@ export function EffortRow(props: EffortRowProps): ReactElement {
 const styles = StyleSheet.create({
   marker: { width: 4, alignSelf: 'stretch', borderRadius: radii.bar },
   lines: { flex: 1 },
+  result: { marginLeft: 'auto' },
 });

@@ -85,6 +85,7 @@ export function PaceChart({ run, route }: { run: Run; route: Route | null }): Re
             yAxisLabelWidth={Y_AXIS_WIDTH}
             yAxisLabelTexts={axisPaces.map(formatPace)}
             yAxisTextStyle={styles.axisLabel}
+            allowFontScaling={false}
           />
         )}
         <DistanceAxis distanceM={run.distanceM} />

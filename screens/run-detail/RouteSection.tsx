@@ -6,9 +6,12 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Spinner } from '@/components/Spinner';
+import { spacing } from '@/constants/theme';
 import type { RouteState } from '@/hooks/use-run-route';
 import { RouteFrame, RouteNotice } from '@/screens/route/RouteFrame';
 import { RunRoute } from '@/screens/route/RunRoute';
+
+const ROUTE_HEIGHT = 204;
 
 interface RouteSectionProps {
   routeState: RouteState;
@@ -17,12 +20,13 @@ interface RouteSectionProps {
 
 export function RouteSection({ routeState, onRetry }: RouteSectionProps): ReactElement | null {
   const { t } = useTranslation();
-  if (routeState.status === 'loaded')
+  if (routeState.status === 'loaded') {
     return <RunRoute route={routeState.route} style={styles.route} />;
+  }
   const { status } = routeState;
   if (status === 'none') return null;
   return (
-    <RouteFrame style={styles.route}>
+    <RouteFrame style={styles.notice}>
       {status === 'loading' ? (
         <Spinner />
       ) : (
@@ -39,4 +43,7 @@ export function RouteSection({ routeState, onRetry }: RouteSectionProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ route: { width: '100%', aspectRatio: 1.65 } });
+const styles = StyleSheet.create({
+  route: { height: ROUTE_HEIGHT },
+  notice: { minHeight: ROUTE_HEIGHT, paddingVertical: spacing.lg },
+});

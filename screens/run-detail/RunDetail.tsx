@@ -36,6 +36,8 @@ import { SectionCard } from './SectionCard';
 import { SegmentsCard } from './SegmentsCard';
 import { SplitsCard } from './SplitsCard';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface RunDetailProps {
   run: Run;
   onDelete: () => Promise<void>;
@@ -50,7 +52,7 @@ export function RunDetail({ run, onDelete }: RunDetailProps): ReactElement {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const title = t('runs.detail.title', {
     name: getRunAppearance(run).name,
-    date: formatDate(run.date, 'dayMonth'),
+    date: formatDate(run.date, 'dayMonth').replaceAll(' ', NO_BREAK_SPACE),
   });
 
   const exportGpx = (exportedRoute: Route): Promise<void> =>
@@ -67,7 +69,7 @@ export function RunDetail({ run, onDelete }: RunDetailProps): ReactElement {
     <Screen header={<ScreenHeader title={title} trailing={exportButton} />}>
       <RunConflictCard runId={run.id} />
       <RouteSection routeState={routeState} onRetry={retry} />
-      <View>
+      <View style={styles.headline}>
         <Row isSpread isWrapping gap={spacing.xs}>
           <Figure
             variant="largeFigure"
@@ -121,6 +123,7 @@ export function RunDetail({ run, onDelete }: RunDetailProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  headline: { gap: spacing.xs },
   stats: { marginBottom: spacing.xs },
   deleteButton: { marginTop: spacing.md },
 });

@@ -45,6 +45,10 @@ export function SegmentsCard({ run, workout }: SegmentsCardProps): ReactElement 
         const isNumbered = result.kind === 'run' && repeats.length > 1;
         const hasTarget = hasPaceTargets && result.kind !== 'recovery' && !isWalk(result);
         const verdict = getSegmentVerdict(result);
+        const isIncomplete = result.isSkipped && result.durationS > 0;
+        const verdictLabel = t(
+          isIncomplete ? 'runs.detail.incomplete' : `runs.detail.verdicts.${verdict}`,
+        );
         return (
           <EffortRow
             key={index}
@@ -56,7 +60,7 @@ export function SegmentsCard({ run, workout }: SegmentsCardProps): ReactElement 
             }
             verdict={
               hasTarget || result.isSkipped
-                ? { label: t(`runs.detail.verdicts.${verdict}`), color: VERDICT_COLORS[verdict] }
+                ? { label: verdictLabel, color: VERDICT_COLORS[verdict] }
                 : undefined
             }
           />

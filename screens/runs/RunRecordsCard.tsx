@@ -38,6 +38,9 @@ export function RunRecordsCard({ run, isNew }: { run: Run; isNew: boolean }): Re
           </View>
         ))}
       </View>
+      {run.source !== 'gps' && records.some(({ kind }) => kind !== 'longest') && (
+        <AppText variant="caption">{t('runs.records.fromAveragePace')}</AppText>
+      )}
     </Card>
   );
 }

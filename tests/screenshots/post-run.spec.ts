@@ -16,7 +16,8 @@ test('after a workout', async ({ page, app }) => {
   await app.capture('post-run');
   await page.getByRole('button', { name: 'Salvar corrida' }).click();
   await app.capture('post-run-unrated');
-  await page.getByRole('button', { name: 'Continuar aqui' }).click();
+  await page.getByRole('button', { name: 'Avaliar agora' }).click();
+  await app.capture('post-run-rating');
   await page.getByRole('radio', { name: /Esforço 7/ }).click();
   await page.getByRole('radio', { name: /Cansaço 2/ }).click();
   await app.capture('post-run-rated');

@@ -71,4 +71,7 @@ test('empty history and the manual log', async ({ page, app }) => {
   await page.getByRole('button', { name: 'Salvar corrida' }).click();
   await expect(page.getByText('No aparelho')).toBeVisible();
   await app.capture('runs-history-unsynced');
+  await page.getByRole('button', { name: /Corrida livre/ }).click();
+  await expect(page.getByText('Registro manual')).toBeVisible();
+  await app.capture('runs-detail-manual');
 });

@@ -34,3 +34,8 @@ test('does not count 4,99 km as a 5K', () => {
 test('ignores a pace faster than the world record', () => {
   expect(findBestEfforts([], { distanceM: 1000, movingTimeS: 100 })).toEqual({});
 });
+
+test('a km in a vehicle sets no time over the longer distances either', () => {
+  const points = createStraightSection([360, 360, 360, 360, 90]);
+  expect(findBestEfforts(points, points.at(-1))).toEqual({});
+});

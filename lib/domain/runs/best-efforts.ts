@@ -1,4 +1,3 @@
-import { calculatePace } from '@/lib/domain/run-metrics';
 import { type RecordDistance, recordDistanceSchema, type Run } from '@/types/run';
 
 import { interpolateAtDistance, type Progress } from './route-progress';
@@ -11,11 +10,16 @@ const RECORD_DISTANCES_M: Record<RecordDistance, number> = {
   marathon: 42_195,
 };
 
-/** About the 1 km world record. Anything faster was not covered on foot. */
-export const MIN_PLAUSIBLE_PACE_SEC_PER_KM = 130;
+// Riegel's formula with these values stays within 6% under the records from 1 km to the marathon.
+const WORLD_RECORD_1K_S = 130;
+const WORLD_RECORD_EXPONENT = 1.06;
 
 // Distances are shown to 10 m, so a run that reads 5,00 km must count as a 5K.
 const DISPLAY_ROUNDING_M = 5;
+
+export function isFasterThanWorldRecord(distanceM: number, durationS: number): boolean {
+  return durationS < WORLD_RECORD_1K_S * (distanceM / 1000) ** WORLD_RECORD_EXPONENT;
+}
 
 function findFastestTimeS(points: readonly Progress[], totals: Progress, spanM: number): number {
   let fastestS = totals.movingTimeS;
@@ -30,7 +34,8 @@ function findFastestTimeS(points: readonly Progress[], totals: Progress, spanM: 
 
 /**
  * The fastest moving time over each record distance, anywhere in the run. With no `routePoints`,
- * the run is taken to have an even pace.
+ * the run is taken to have an even pace. A run that beats a world record includes a vehicle or a GPS
+ * fault, which shortens its other times too, so it gets none.
  */
 export function findBestEfforts(
   routePoints: readonly Progress[],
@@ -42,9 +47,8 @@ export function findBestEfforts(
     const spanM = RECORD_DISTANCES_M[recordDistance];
     if (totals.distanceM + DISPLAY_ROUNDING_M < spanM) break;
     const timeS = findFastestTimeS(points, totals, spanM);
-    if (calculatePace(spanM, timeS) >= MIN_PLAUSIBLE_PACE_SEC_PER_KM) {
-      bestEffortsS[recordDistance] = timeS;
-    }
+    if (isFasterThanWorldRecord(spanM, timeS)) return {};
+    bestEffortsS[recordDistance] = timeS;
   }
   return bestEffortsS;
 }

@@ -22,6 +22,7 @@ test.each([
   ['meia hora', 'durationInvalid'],
   ['0:30', 'durationOutOfRange'],
   ['1:05', 'paceTooFast'],
+  ['24:00', 'paceTooFast'],
   ['25:48:00', 'paceTooSlow'],
 ])('refuses "%s" for 10 km', (text, error) => {
   expect(parseDurationField(text, 10_000)).toEqual({ error });

@@ -2,7 +2,7 @@ import { parseDecimal, parseDurationS } from '@/lib/domain/parse-input';
 import { calculatePace } from '@/lib/domain/run-metrics';
 import type { RunRecording } from '@/types/run';
 
-import { MIN_PLAUSIBLE_PACE_SEC_PER_KM } from './best-efforts';
+import { isFasterThanWorldRecord } from './best-efforts';
 
 const MIN_DISTANCE_M = 100;
 const MAX_DISTANCE_M = 300_000;
@@ -31,9 +31,8 @@ export function parseDistanceField(text: string): ParsedField {
 }
 
 function findPaceError(distanceM: number, durationS: number): EntryError | null {
-  const paceSecPerKm = calculatePace(distanceM, durationS);
-  if (paceSecPerKm < MIN_PLAUSIBLE_PACE_SEC_PER_KM) return 'paceTooFast';
-  return paceSecPerKm > MAX_PACE_SEC_PER_KM ? 'paceTooSlow' : null;
+  if (isFasterThanWorldRecord(distanceM, durationS)) return 'paceTooFast';
+  return calculatePace(distanceM, durationS) > MAX_PACE_SEC_PER_KM ? 'paceTooSlow' : null;
 }
 
 /** In seconds. With a `distanceM`, it also refuses a pace that can only be a typing mistake. */
