@@ -42,6 +42,18 @@ export function getSubscriptionIds({ id, previousId }: StoreSubscription): strin
   return previousId === null ? [id] : [id, previousId];
 }
 
+/** The users whose entitlement comes from `subscription`, or from the one that it replaced. */
+export async function findBoundUserIds(
+  { firestore }: Dependencies,
+  subscription: StoreSubscription,
+): Promise<string[]> {
+  const { docs } = await firestore
+    .collectionGroup(BILLING_COLLECTION)
+    .where('subscriptionId', 'in', getSubscriptionIds(subscription))
+    .get();
+  return docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []);
+}
+
 /**
  * A subscription belongs to the account whose token it carries. With no such account (bought in
  * the store itself, or for an account since deleted), it belongs to the first that reports it.

@@ -8,6 +8,7 @@ import { type BillingAccount, getSubscriptionIds } from './billing-account';
 
 const MIN_CHECK_INTERVAL_MS = 60_000;
 const MAX_CHECK_INTERVAL_MS = MS_PER_DAY;
+const CHECK_RETRY_DELAY_MS = 5 * 60_000;
 
 /** A second trial grants nothing until the store turns it into a paid period. */
 export function judgeSubscription(
@@ -41,10 +42,13 @@ function getPremiumSince({
   previous,
   nowMs,
 }: EntitlementFacts): Entitlement['premiumSince'] {
-  if (!previous?.premiumSince) return isGranted ? toInstant(subscription.startedAtMs) : null;
+  if (!isGranted) return previous?.premiumSince ?? null;
+  const { startedAtMs } = subscription;
+  if (!previous?.premiumSince || !previous.expiresAt) return toInstant(startedAtMs);
   // The App Store keeps a subscription's start date across a short lapse, so it is not used here.
-  const isReturning = isGranted && previous.tier === 'free';
-  return isReturning ? toInstant(nowMs) : previous.premiumSince;
+  if (previous.tier === 'free') return toInstant(nowMs);
+  const hasLapsed = startedAtMs > Date.parse(previous.expiresAt);
+  return hasLapsed ? toInstant(startedAtMs) : previous.premiumSince;
 }
 
 export function createEntitlement(facts: EntitlementFacts): Entitlement {
@@ -61,6 +65,10 @@ export function createEntitlement(facts: EntitlementFacts): Entitlement {
     premiumSince: getPremiumSince(facts),
     nextCheckAt: toInstant(getNextCheckMs(subscription, nowMs)),
   };
+}
+
+export function scheduleCheckRetry(entitlement: Entitlement, nowMs: number): Entitlement {
+  return { ...entitlement, nextCheckAt: toInstant(nowMs + CHECK_RETRY_DELAY_MS) };
 }
 
 export function revokeEntitlement(entitlement: Entitlement, nowMs: number): Entitlement {

@@ -1,4 +1,4 @@
-import { hasPremiumAccess, isStoreCheckDue } from '@/lib/domain/premium/entitlement';
+import { isStoreCheckDue } from '@/lib/domain/premium/entitlement';
 import type { ReportOutcome } from '@/types/functions/premium';
 import type { Entitlement, Purchase } from '@/types/premium';
 import { SINGLETON_ID } from '@/types/records';
@@ -6,17 +6,55 @@ import { SINGLETON_ID } from '@/types/records';
 import { logFailure } from '../callable';
 import type { Dependencies } from '../dependencies';
 import { readRecord, runRecordTransaction } from '../records';
-import {
-  createBillingAccount,
-  getBillingReference,
-  isOwnedByOtherAccount,
-} from './billing-account';
-import { createEntitlement, judgeSubscription, revokeEntitlement } from './entitlement-rules';
+import type { StoreSubscription } from '../services/purchase-verifier';
+import { applySubscription } from './apply-subscription';
+import { createBillingAccount, findBoundUserIds, getBillingReference } from './billing-account';
+import { reserveCall } from './call-limit';
+import { scheduleCheckRetry } from './entitlement-rules';
 
-export function preparePurchase(
+function postponeCheck(dependencies: Dependencies, userId: string): Promise<void> {
+  return runRecordTransaction(dependencies, userId, async (records) => {
+    const entitlement = await records.readRecord('entitlement', SINGLETON_ID);
+    if (!entitlement) return;
+    const data = scheduleCheckRetry(entitlement, dependencies.getNowMs());
+    records.writeRecords([{ collection: 'entitlement', id: SINGLETON_ID, data }]);
+  });
+}
+
+/** Asks the store about the account's purchase. If the store fails, the tier stays as it is. */
+async function checkSubscription(dependencies: Dependencies, userId: string): Promise<void> {
+  const purchase = (await getBillingReference(dependencies, userId).get()).data()?.purchase;
+  if (!purchase) return;
+  let subscription: StoreSubscription | null;
+  try {
+    subscription = await dependencies.purchaseVerifier.verifyPurchase(purchase);
+  } catch (error) {
+    logFailure('The subscription check', error);
+    return postponeCheck(dependencies, userId);
+  }
+  await applySubscription(dependencies, userId, purchase, subscription);
+}
+
+/** Without this, a subscription that changes accounts would serve both until the daily check. */
+async function checkPreviousAccounts(
+  dependencies: Dependencies,
+  userId: string,
+  subscription: StoreSubscription,
+): Promise<void> {
+  for (const boundUserId of await findBoundUserIds(dependencies, subscription)) {
+    if (boundUserId === userId) continue;
+    // Another account's failure, such as `accountDeleted`, must not reach this caller.
+    await checkSubscription(dependencies, boundUserId).catch((error: unknown) =>
+      logFailure("The previous account's check", error),
+    );
+  }
+}
+
+export async function preparePurchase(
   dependencies: Dependencies,
   userId: string,
 ): Promise<{ accountToken: string; isTrialAllowed: boolean }> {
+  await reserveCall(dependencies, userId, 'preparePurchase');
   const reference = getBillingReference(dependencies, userId);
   return runRecordTransaction(dependencies, userId, async ({ transaction }) => {
     const account = (await transaction.get(reference)).data() ?? createBillingAccount();
@@ -28,55 +66,34 @@ export function preparePurchase(
   });
 }
 
-/** Asks the store about `purchase`, binds it to the account and writes the entitlement. */
 export async function reportPurchase(
   dependencies: Dependencies,
   userId: string,
   purchase: Purchase,
 ): Promise<{ outcome: ReportOutcome }> {
+  await reserveCall(dependencies, userId, 'reportPurchase');
   const subscription = await dependencies.purchaseVerifier.verifyPurchase(purchase);
-  const nowMs = dependencies.getNowMs();
-  const reference = getBillingReference(dependencies, userId);
-
-  return runRecordTransaction(dependencies, userId, async (records) => {
-    const { transaction } = records;
-    const account = (await transaction.get(reference)).data() ?? createBillingAccount();
-    const previous = (await records.readRecord('entitlement', SINGLETON_ID)) ?? undefined;
-    const isBound = subscription
-      ? account.subscriptionId === subscription.id
-      : account.purchase?.reference === purchase.reference;
-    const writeEntitlement = (data: Entitlement): void =>
-      records.writeRecords([{ collection: 'entitlement', id: SINGLETON_ID, data }]);
-
-    if (
-      !subscription ||
-      (await isOwnedByOtherAccount(transaction, reference, account, subscription))
-    ) {
-      if (isBound && previous) writeEntitlement(revokeEntitlement(previous, nowMs));
-      return { outcome: subscription ? 'otherAccount' : 'unknown' };
-    }
-
-    const outcome = judgeSubscription(subscription, account);
-    const isGranted = outcome === 'active';
-    // An ended subscription from one store must not displace a running one from the other.
-    if (!isGranted && !isBound && hasPremiumAccess(previous, nowMs)) return { outcome };
-
-    const { store } = purchase;
-    writeEntitlement(
-      createEntitlement({ userId, store, subscription, isGranted, previous, nowMs }),
-    );
-    transaction.set(reference, {
-      accountToken: account.accountToken,
-      purchase,
-      subscriptionId: subscription.id,
-      trialSubscriptionId:
-        account.trialSubscriptionId ?? (subscription.isTrial ? subscription.id : null),
-    });
-    return { outcome };
-  });
+  const outcome = await applySubscription(dependencies, userId, purchase, subscription);
+  if (subscription && outcome === 'active') {
+    await checkPreviousAccounts(dependencies, userId, subscription);
+  }
+  return { outcome };
 }
 
-/** The entitlement, after a new check with the store if one is due. */
+/** Checks with the store, whether or not a check is due. */
+export async function refreshEntitlement(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<Record<string, never>> {
+  await reserveCall(dependencies, userId, 'refreshEntitlement');
+  await checkSubscription(dependencies, userId);
+  return {};
+}
+
+/**
+ * The entitlement, after a check with the store if one is due. That check has no call limit,
+ * because exhausting the limit would hide a refund.
+ */
 export async function loadEntitlement(
   dependencies: Dependencies,
   userId: string,
@@ -86,11 +103,6 @@ export async function loadEntitlement(
 
   const entitlement = await readEntitlement();
   if (!isStoreCheckDue(entitlement, dependencies.getNowMs())) return entitlement;
-  const purchase = (await getBillingReference(dependencies, userId).get()).data()?.purchase;
-  if (!purchase) return entitlement;
-  // During a store outage the stored entitlement applies, and the check stays due.
-  await reportPurchase(dependencies, userId, purchase).catch((error: unknown) =>
-    logFailure('The subscription check', error),
-  );
+  await checkSubscription(dependencies, userId);
   return readEntitlement();
 }

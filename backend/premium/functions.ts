@@ -10,7 +10,7 @@ import {
 
 import { type Callable, defineCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
-import { loadEntitlement, preparePurchase, reportPurchase } from './entitlement';
+import { preparePurchase, refreshEntitlement, reportPurchase } from './entitlement';
 import { submitClaim } from './guarantee';
 import { answerTicket, createTicket, decideClaim } from './support';
 
@@ -21,10 +21,7 @@ export function createPremiumFunctions(dependencies: Dependencies): Record<strin
     refreshEntitlement: defineCallable(
       dependencies,
       refreshEntitlementContract,
-      async (_, userId) => {
-        await loadEntitlement(dependencies, userId);
-        return {};
-      },
+      refreshEntitlement,
     ),
     submitClaim: defineCallable(dependencies, submitClaimContract, submitClaim),
     createTicket: defineCallable(dependencies, createTicketContract, createTicket),

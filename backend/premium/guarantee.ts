@@ -5,6 +5,7 @@ import { SINGLETON_ID } from '@/types/records';
 
 import type { Dependencies } from '../dependencies';
 import { readRecords, runRecordTransaction } from '../records';
+import { reserveCall } from './call-limit';
 import { loadEntitlement } from './entitlement';
 
 /** Judges by the server's own records. An account has one claim, and a repeat leaves it as it is. */
@@ -12,6 +13,7 @@ export async function submitClaim(
   dependencies: Dependencies,
   userId: string,
 ): Promise<{ isSubmitted: boolean }> {
+  await reserveCall(dependencies, userId, 'submitClaim');
   const [entitlement, runs] = await Promise.all([
     loadEntitlement(dependencies, userId),
     readRecords(dependencies, userId, 'run'),

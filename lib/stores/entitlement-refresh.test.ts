@@ -4,7 +4,7 @@ import { ACCOUNT_TOKEN, createPremiumServer } from '@/tests/support/premium-serv
 import { openTestAccount, registerCleanup, setDevSettings } from '@/tests/support/services';
 import { refreshEntitlementContract, reportPurchaseContract } from '@/types/functions/premium';
 
-import { startEntitlementRefresh } from './entitlement-refresh';
+import { requestStoreCheck, startEntitlementRefresh } from './entitlement-refresh';
 import { getRecords } from './record-store';
 
 let server;
@@ -62,6 +62,31 @@ test('does not report a purchase that is already confirmed', async () => {
   await buyInStore();
   await launchApp({ records: { entitlement: createEntitlement() } });
   expect(server.functions.getInputs(reportPurchaseContract)).toEqual([]);
+});
+
+test('finds a refund on a store event, before a check is due', async () => {
+  let emitStoreEvent;
+  billing.subscribe = (listener) => {
+    emitStoreEvent = listener;
+    return jest.fn();
+  };
+  await launchApp({ records: { entitlement: createEntitlement() } });
+  emitStoreEvent();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getTier()).toBe('free');
+});
+
+test('makes a requested check at the next trigger', async () => {
+  await launchApp({ records: { entitlement: createEntitlement() }, settings: { isOffline: true } });
+  requestStoreCheck();
+  await changeSettings({ isOffline: false });
+  expect(getTier()).toBe('free');
+});
+
+test("makes a due check when the phone's store is unavailable", async () => {
+  const entitlement = createEntitlement({ nextCheckAt: '2027-01-12T09:00:00.000Z' });
+  await launchApp({ records: { entitlement }, settings: { billingOutcome: 'unavailable' } });
+  expect(getTier()).toBe('free');
 });
 
 test('has the server check the store when a check is due at launch', async () => {

@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
 
 import { getServices } from '@/lib/services/services';
+import { requestStoreCheck } from '@/lib/stores/entitlement-refresh';
 import type { Entitlement, Store } from '@/types/premium';
 
 const STORE_URLS: Record<Store, Record<'manage' | 'refund', string>> = {
@@ -19,5 +20,7 @@ export async function openStorePage(
   page: 'manage' | 'refund',
   entitlement: Entitlement | undefined,
 ): Promise<void> {
+  // A cancellation sends no store event, so it is looked up on the return to the app.
+  requestStoreCheck();
   await openURL(STORE_URLS[entitlement?.store ?? getServices().billing.store][page]);
 }

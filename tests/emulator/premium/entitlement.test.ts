@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { loadEntitlement, preparePurchase, reportPurchase } from '@/backend/premium/entitlement';
+import {
+  loadEntitlement,
+  preparePurchase,
+  refreshEntitlement,
+  reportPurchase,
+} from '@/backend/premium/entitlement';
+import { submitClaim } from '@/backend/premium/guarantee';
 import { getAccountReference } from '@/backend/record-documents';
 import { createFakePurchase } from '@/dev/purchase.fake';
 import { MS_PER_DAY } from '@/lib/domain/calendar';
@@ -32,12 +38,15 @@ function replaceVerifier(verifyPurchase) {
   return { ...dependencies, purchaseVerifier: { verifyPurchase } };
 }
 
-function createRefundingDependencies() {
+function overrideSubscription(overrides) {
   return replaceVerifier(async (purchase) => ({
     ...(await dependencies.purchaseVerifier.verifyPurchase(purchase)),
-    isActive: false,
+    ...overrides,
   }));
 }
+
+const refundingDependencies = overrideSubscription({ isActive: false });
+const failingDependencies = replaceVerifier(() => Promise.reject(new Error('HTTP 503')));
 
 describe('reportPurchase', () => {
   test('writes the entitlement of a trial', async () => {
@@ -88,6 +97,22 @@ describe('reportPurchase', () => {
     expect(await reportPurchase(dependencies, randomUUID(), purchase)).toEqual({
       outcome: 'active',
     });
+  });
+
+  test('ends the access of the previous holder when a subscription moves to another account', async () => {
+    const { purchase } = await buySubscription({ hasTrial: false });
+    const buyerId = randomUUID();
+    const { accountToken } = await preparePurchase(dependencies, buyerId);
+    await reportPurchase(overrideSubscription({ accountToken }), buyerId, purchase);
+    expect((await loadEntitlement(dependencies, userId)).tier).toBe('free');
+  });
+
+  test('restarts the count of premium days after a lapse that no check saw', async () => {
+    await buySubscription({ endedAtMs: nowMs + 7 * MS_PER_DAY });
+    nowMs += 10 * MS_PER_DAY;
+    await buySubscription({ hasTrial: false });
+    const { premiumSince } = await loadEntitlement(dependencies, userId);
+    expect(premiumSince).toBe('2027-01-22T10:00:00.000Z');
   });
 
   test('keeps a running subscription when an ended one is reported', async () => {
@@ -147,12 +172,12 @@ describe('loadEntitlement', () => {
 
   test('does not ask the store within a day of the last check', async () => {
     nowMs += MS_PER_DAY - 1;
-    expect((await loadEntitlement(createRefundingDependencies(), userId)).tier).toBe('trial');
+    expect((await loadEntitlement(refundingDependencies, userId)).tier).toBe('trial');
   });
 
   test('finds a refund at the daily check', async () => {
     nowMs += MS_PER_DAY;
-    expect((await loadEntitlement(createRefundingDependencies(), userId)).tier).toBe('free');
+    expect((await loadEntitlement(refundingDependencies, userId)).tier).toBe('free');
   });
 
   test('checks again at the end of the period when that is under a day away', async () => {
@@ -163,19 +188,78 @@ describe('loadEntitlement', () => {
 
   test('ends a subscription that the store no longer knows', async () => {
     nowMs += MS_PER_DAY;
-    expect(
-      (
-        await loadEntitlement(
-          replaceVerifier(async () => null),
-          userId,
-        )
-      ).tier,
-    ).toBe('free');
+    const unawareDependencies = replaceVerifier(async () => null);
+    expect((await loadEntitlement(unawareDependencies, userId)).tier).toBe('free');
   });
 
   test('keeps access during a store outage at the renewal', async () => {
     nowMs += 8 * MS_PER_DAY;
-    const failingDependencies = replaceVerifier(() => Promise.reject(new Error('HTTP 503')));
     expect(hasPremiumAccess(await loadEntitlement(failingDependencies, userId), nowMs)).toBe(true);
+  });
+
+  test('finds a refund when the store answers with another subscription id', async () => {
+    nowMs += MS_PER_DAY;
+    const changedDependencies = overrideSubscription({ id: randomUUID(), isActive: false });
+    expect((await loadEntitlement(changedDependencies, userId)).tier).toBe('free');
+  });
+
+  test('grants no renewal leeway once the store says that the subscription ended', async () => {
+    nowMs += 8 * MS_PER_DAY;
+    const entitlement = await loadEntitlement(refundingDependencies, userId);
+    expect(hasPremiumAccess(entitlement, nowMs)).toBe(false);
+  });
+
+  test('waits 5 minutes before it asks a failing store again', async () => {
+    nowMs += MS_PER_DAY;
+    const { nextCheckAt } = await loadEntitlement(failingDependencies, userId);
+    expect(nextCheckAt).toBe('2027-01-13T10:05:00.000Z');
+  });
+
+  test('rejects when it cannot store a refund', async () => {
+    nowMs += MS_PER_DAY;
+    const transactionSpy = jest
+      .spyOn(dependencies.firestore, 'runTransaction')
+      .mockRejectedValueOnce(new Error('Lock timeout'));
+    await expect(loadEntitlement(refundingDependencies, userId)).rejects.toThrow('Lock timeout');
+    transactionSpy.mockRestore();
+  });
+});
+
+test('refreshEntitlement finds a cancellation before the check is due', async () => {
+  await buySubscription();
+  await refreshEntitlement(overrideSubscription({ willRenew: false }), userId);
+  expect((await loadEntitlement(dependencies, userId)).willRenew).toBe(false);
+});
+
+describe('at the daily call limit', () => {
+  let purchase;
+
+  beforeEach(async () => {
+    ({ purchase } = await buySubscription());
+    nowMs += MS_PER_DAY;
+  });
+
+  const exhaustQuota = (name) =>
+    dependencies.firestore.doc(`users/${userId}/quotas/${name}`).set({
+      date: '2027-01-13',
+      requestIds: Array.from({ length: 100 }, () => randomUUID()),
+    });
+
+  test.each(Object.entries({ preparePurchase, reportPurchase, refreshEntitlement, submitClaim }))(
+    '%s refuses without calling the store',
+    async (name, handleCall) => {
+      await exhaustQuota(name);
+      const verifyPurchase = jest.fn();
+      await expect(
+        handleCall(replaceVerifier(verifyPurchase), userId, purchase),
+      ).rejects.toMatchObject({ code: 'resource-exhausted' });
+      expect(verifyPurchase).not.toHaveBeenCalled();
+    },
+  );
+
+  test('the daily check still finds a refund', async () => {
+    await exhaustQuota('reportPurchase');
+    await exhaustQuota('refreshEntitlement');
+    expect((await loadEntitlement(refundingDependencies, userId)).tier).toBe('free');
   });
 });
