@@ -26,6 +26,12 @@ test('shows a starting point after a single run', async () => {
   expect(await screen.findByText(/Este é o seu ponto de partida/)).toBeVisible();
 });
 
+test('compares two runs of the trial week', async () => {
+  await renderDashboard({ run: [createPacedRun('2027-01-08', 422), RUNS[1]] });
+  expect(await screen.findByLabelText('Última corrida: 6:49')).toBeVisible();
+  expect(screen.getByLabelText('Corridas anteriores: 7:02')).toBeVisible();
+});
+
 test('says what to do before the first run', async () => {
   await renderDashboard({ run: [] });
   expect(await screen.findByText(/Corra ao menos 1,5 km com GPS/)).toBeVisible();

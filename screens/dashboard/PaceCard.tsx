@@ -30,10 +30,22 @@ function PaceCardFrame({ title, children }: { title: string; children: ReactNode
   );
 }
 
+function CategoryPaceRow({ pace }: { pace: CategoryPace }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CategoryRow category={pace.category}>
+      <Figure
+        variant="bodyStrong"
+        value={formatPace(pace.paceSecPerKm)}
+        unit={t('common.units.pace')}
+      />
+    </CategoryRow>
+  );
+}
+
 function StartingPaceCard({ paces }: { paces: readonly CategoryPace[] }): ReactElement {
   const { t } = useTranslation();
   const [headline, ...others] = paces;
-  const unit = t('common.units.pace');
   if (!headline) {
     return (
       <PaceCardFrame title={t('dashboard.pace.title')}>
@@ -48,12 +60,14 @@ function StartingPaceCard({ paces }: { paces: readonly CategoryPace[] }): ReactE
   }
   return (
     <PaceCardFrame title={t(`dashboard.pace.titles.${headline.category}`)}>
-      <Figure variant="largeFigure" value={formatPace(headline.paceSecPerKm)} unit={unit} />
+      <Figure
+        variant="largeFigure"
+        value={formatPace(headline.paceSecPerKm)}
+        unit={t('common.units.pace')}
+      />
       <AppText variant="caption">{t('dashboard.pace.startingPoint')}</AppText>
-      {others.map(({ category, paceSecPerKm }) => (
-        <CategoryRow key={category} category={category}>
-          <Figure variant="bodyStrong" value={formatPace(paceSecPerKm)} unit={unit} />
-        </CategoryRow>
+      {others.map((pace) => (
+        <CategoryPaceRow key={pace.category} pace={pace} />
       ))}
     </PaceCardFrame>
   );
@@ -61,18 +75,27 @@ function StartingPaceCard({ paces }: { paces: readonly CategoryPace[] }): ReactE
 
 export function PaceCard({ trend }: { trend: PaceTrend }): ReactElement {
   const { t } = useTranslation();
-  if (trend.kind === 'current') return <StartingPaceCard paces={trend.paces} />;
-  const { headline, others, weekCount } = trend;
+  const { weekCount, comparisons, unmatchedPaces } = trend;
+  const [headline, ...others] = comparisons;
+  if (!headline) return <StartingPaceCard paces={unmatchedPaces} />;
+
+  const getPeriodLabel = (period: 'previous' | 'current'): string =>
+    weekCount === null
+      ? t(`dashboard.pace.runs.${period}`)
+      : t(`dashboard.pace.${period}`, { count: weekCount });
   return (
     <PaceCardFrame title={t(`dashboard.pace.titles.${headline.category}`)}>
       <PaceComparison
         baselinePace={headline.baselinePace}
         currentPace={headline.currentPace}
-        baselineLabel={t('dashboard.pace.previous', { count: weekCount })}
-        currentLabel={t('dashboard.pace.current', { count: weekCount })}
+        baselineLabel={getPeriodLabel('previous')}
+        currentLabel={getPeriodLabel('current')}
       />
       {others.map((comparison) => (
         <CategoryComparisonRow key={comparison.category} comparison={comparison} />
+      ))}
+      {unmatchedPaces.map((pace) => (
+        <CategoryPaceRow key={pace.category} pace={pace} />
       ))}
     </PaceCardFrame>
   );

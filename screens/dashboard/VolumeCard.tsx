@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { Figure } from '@/components/Stat';
 import { colors, radii, spacing } from '@/constants/theme';
 import { formatKm } from '@/lib/domain/format';
 import { formatDate } from '@/lib/domain/format-date';
@@ -20,7 +21,7 @@ const MIN_BAR_HEIGHT = 4;
 interface VolumeBarProps {
   volume: WeekVolume;
   maxDistanceM: number;
-  label: string;
+  label?: string;
   description: string;
 }
 
@@ -40,15 +41,31 @@ function VolumeBar({ volume, maxDistanceM, label, description }: VolumeBarProps)
           <View style={[styles.done, isCurrent && styles.current, { height: getHeight(doneM) }]} />
         )}
       </View>
-      <AppText
-        variant="micro"
-        color={isCurrent ? colors.accent : undefined}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {label}
-      </AppText>
+      {label !== undefined && (
+        <AppText
+          variant="micro"
+          color={isCurrent ? colors.accent : undefined}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {label}
+        </AppText>
+      )}
     </View>
+  );
+}
+
+function CurrentWeekRow({ volume: { doneM, plannedM } }: { volume: WeekVolume }): ReactElement {
+  const { t } = useTranslation();
+  const unit =
+    plannedM > 0
+      ? t('dashboard.volume.ofPlanned', { planned: formatKm(plannedM, 1) })
+      : t('common.units.km');
+  return (
+    <Row accessible isSpread isWrapping gap={spacing.xs} style={styles.currentWeek}>
+      <AppText variant="caption">{t('dashboard.volume.thisWeek')}</AppText>
+      <Figure variant="heading" value={formatKm(doneM, 1)} unit={unit} />
+    </Row>
   );
 }
 
@@ -56,6 +73,9 @@ export function VolumeCard({ volume }: Pick<Dashboard, 'volume'>): ReactElement 
   const { t } = useTranslation();
   const { isPlanWeeks, weeks } = volume;
   const maxDistanceM = Math.max(...weeks.flatMap(({ doneM, plannedM }) => [doneM, plannedM]));
+
+  const [firstWeek] = weeks;
+  const currentWeek = weeks.find(({ isCurrent }) => isCurrent);
 
   const getTexts = (
     { startDate, doneM, plannedM }: WeekVolume,
@@ -72,7 +92,6 @@ export function VolumeCard({ volume }: Pick<Dashboard, 'volume'>): ReactElement 
           }),
         }
       : {
-          label: formatDate(startDate, 'day'),
           description: t('dashboard.volume.calendarWeek', {
             date: formatDate(startDate, 'dayFullMonth'),
             done,
@@ -80,27 +99,36 @@ export function VolumeCard({ volume }: Pick<Dashboard, 'volume'>): ReactElement 
         };
   };
 
+  if (maxDistanceM === 0 || !firstWeek || !currentWeek) {
+    return (
+      <Card>
+        <CardHeader title={t('dashboard.volume.title')} />
+        <EmptyHint icon={ChartColumn} message={t('dashboard.volume.empty')} />
+      </Card>
+    );
+  }
   return (
     <Card>
       <CardHeader title={t('dashboard.volume.title')}>
         <AppText variant="caption">
-          {t(isPlanWeeks ? 'dashboard.volume.planLegend' : 'dashboard.volume.calendarLegend')}
+          {isPlanWeeks
+            ? t('dashboard.volume.planLegend')
+            : t('dashboard.volume.calendarLegend', {
+                date: formatDate(firstWeek.startDate, 'dayMonth'),
+              })}
         </AppText>
       </CardHeader>
-      {maxDistanceM === 0 ? (
-        <EmptyHint icon={ChartColumn} message={t('dashboard.volume.empty')} />
-      ) : (
-        <Row gap={spacing.sm} style={styles.bars}>
-          {weeks.map((week, weekIndex) => (
-            <VolumeBar
-              key={week.startDate}
-              volume={week}
-              maxDistanceM={maxDistanceM}
-              {...getTexts(week, weekIndex + 1)}
-            />
-          ))}
-        </Row>
-      )}
+      <Row gap={spacing.sm} style={styles.bars}>
+        {weeks.map((week, weekIndex) => (
+          <VolumeBar
+            key={week.startDate}
+            volume={week}
+            maxDistanceM={maxDistanceM}
+            {...getTexts(week, weekIndex + 1)}
+          />
+        ))}
+      </Row>
+      <CurrentWeekRow volume={currentWeek} />
     </Card>
   );
 }
@@ -115,5 +143,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
   },
   done: { borderRadius: radii.bar, backgroundColor: colors.accentDark },
+  currentWeek: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
   current: { backgroundColor: colors.accent },
 });

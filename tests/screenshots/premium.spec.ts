@@ -1,4 +1,5 @@
 import { writeRecords } from '@/backend/records';
+import { createTemplatePlan } from '@/lib/domain/plan/template-plan';
 
 import { expect, test } from '../support/browser';
 import {
@@ -9,7 +10,7 @@ import {
   createTicket,
 } from '../support/premium';
 import { toRecordChanges } from '../support/record-changes';
-import { createProfile } from '../support/records';
+import { createProfile, USER_ID } from '../support/records';
 
 const SLOWER_RUNS = createGuaranteeRuns({ baselinePace: 400, currentPace: 405 });
 
@@ -81,6 +82,31 @@ test('dashboard', async ({ page, app }) => {
   await capture('dashboard-scrolled', 'Constância no plano');
   await app.navigate('/profile');
   await capture('subscription-premium', 'Premium anual');
+});
+
+test('trial week', async ({ page, app }) => {
+  const capture = (name, text) => captureText({ page, app }, name, text);
+  const profile = createProfile();
+  const { plan, workouts } = createTemplatePlan({
+    profile,
+    startDate: '2027-01-07',
+    planId: 'plan-1',
+    userId: USER_ID,
+    createdAt: '2027-01-07T09:00:00.000Z',
+  });
+  const entitlement = createEntitlement({ tier: 'trial' });
+  const records = { profile, entitlement, plan: { ...plan, status: 'active' }, workout: workouts };
+  const account = await app.open({ records, url: '/progress' });
+  await capture('dashboard-trial-start', 'Corra ao menos');
+
+  const run = [
+    createPacedRun('2027-01-07', 421, { avgCadenceSpm: 152, workoutId: workouts[0].id }),
+    createPacedRun('2027-01-10', 436, { avgCadenceSpm: 158, workoutType: 'long' }),
+    createPacedRun('2027-01-11', 412, { avgCadenceSpm: 161 }),
+  ];
+  await publishRecords(app, account, { run });
+  await capture('dashboard-trial-week', 'Última corrida');
+  await capture('dashboard-trial-week-scrolled', 'Constância no plano');
 });
 
 test('short history and guarantee', async ({ page, app }) => {

@@ -22,7 +22,7 @@ describe('pace', () => {
     runs.push(createPastRun(27, 400), createPastRun(0, 390));
     expect(computeFromRecords({ runs }).paceTrend).toMatchObject({
       weekCount: 4,
-      headline: { category: 'easy', baselinePace: 420, currentPace: 395 },
+      comparisons: [{ category: 'easy', baselinePace: 420, currentPace: 395 }],
     });
   });
 
@@ -31,14 +31,40 @@ describe('pace', () => {
     [7, 1],
   ])('with %i days of history, compares windows of %i weeks', (dayCount, weekCount) => {
     const runs = [createPastRun(dayCount, 410), createPastRun(0, 400)];
-    expect(computeFromRecords({ runs }).paceTrend).toMatchObject({ kind: 'comparison', weekCount });
+    expect(computeFromRecords({ runs }).paceTrend.weekCount).toBe(weekCount);
   });
 
-  test('gives the current pace in the first week', () => {
-    expect(computeFromRecords({ runs: [createPastRun(2, 410)] }).paceTrend).toEqual({
-      kind: 'current',
-      paces: [{ category: 'easy', paceSecPerKm: 410, runCount: 1 }],
+  test('compares the last run with the earlier ones in the first week', () => {
+    const runs = [createPastRun(0, 400), createPastRun(4, 420), createPastRun(2, 410)];
+    expect(computeFromRecords({ runs }).paceTrend).toMatchObject({
+      weekCount: null,
+      comparisons: [{ category: 'easy', baselinePace: 415, currentPace: 400 }],
     });
+  });
+
+  test('does not take a manual run as the last run', () => {
+    const runs = [createPastRun(4, 420), createPastRun(2, 410)];
+    runs.push(createPastRun(0, 300, { source: 'manual' }));
+    expect(computeFromRecords({ runs }).paceTrend.comparisons[0].currentPace).toBe(410);
+  });
+
+  test('gives the current pace after a single run', () => {
+    expect(computeFromRecords({ runs: [createPastRun(2, 410)] }).paceTrend).toEqual({
+      weekCount: null,
+      comparisons: [],
+      unmatchedPaces: [{ category: 'easy', paceSecPerKm: 410, runCount: 1 }],
+    });
+  });
+
+  test('keeps a category that occurs only in the current window', () => {
+    const runs = [
+      createPastRun(30),
+      createPastRun(0),
+      createPastRun(2, 430, { workoutType: 'long' }),
+    ];
+    expect(computeFromRecords({ runs }).paceTrend.unmatchedPaces).toEqual([
+      { category: 'long', paceSecPerKm: 430, runCount: 1 },
+    ]);
   });
 });
 
@@ -57,6 +83,7 @@ describe('volume', () => {
 
   test.each([
     ['without a plan', undefined],
+    ['before the plan starts', '2027-02-01'],
     ['after the plan has ended', '2026-11-01'],
   ])('ends on the current calendar week %s', (_, planStartDate) => {
     const { volume } = computeFromRecords({ planStartDate, runs: [createPastRun(0)] });
@@ -70,7 +97,7 @@ describe('volume', () => {
 });
 
 describe('cadence', () => {
-  test('has one point per measured run while there are few', () => {
+  test('has one point per measured run in the first weeks', () => {
     const runs = [
       createPastRun(0, 400, { avgCadenceSpm: 166 }),
       createPastRun(1),
@@ -82,15 +109,22 @@ describe('cadence', () => {
     ]);
   });
 
-  test('has one point per week with more than 8 runs', () => {
-    const runs = Array.from({ length: 14 }, (_, daysAgo) =>
+  test('has one point per week from the fourth week', () => {
+    const runs = Array.from({ length: 28 }, (_, daysAgo) =>
       createPastRun(daysAgo, 400, { avgCadenceSpm: 170 - daysAgo }),
     );
     expect(computeFromRecords({ runs }).cadence).toEqual([
+      { date: '2026-12-22', cadenceSpm: 146 },
+      { date: '2026-12-29', cadenceSpm: 153 },
       { date: '2027-01-05', cadenceSpm: 160 },
       { date: '2027-01-12', cadenceSpm: 167 },
     ]);
   });
+});
+
+test('adherence leaves out a workout that is skipped in advance', () => {
+  const workouts = [createWorkout({ date: '2027-01-20', status: 'skipped' })];
+  expect(computeFromRecords({ workouts }).adherence.skippedCount).toBe(0);
 });
 
 test("adherence leaves out today's workout until it is run", () => {

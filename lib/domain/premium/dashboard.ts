@@ -12,22 +12,22 @@ import {
   type CategoryComparison,
   type CategoryPace,
   compareCategories,
+  compareLastRuns,
   getCategoryPaces,
 } from './pace-comparison';
 
 /** Longest first. The shorter windows serve a runner with a short history. */
 const PACE_WINDOW_WEEK_COUNTS = [4, 2, 1];
 const HISTORY_WEEK_COUNT = 8;
-const MAX_CADENCE_POINT_COUNT = 8;
+const MIN_CADENCE_WEEK_COUNT = 4;
 
-export type PaceTrend =
-  | {
-      kind: 'comparison';
-      weekCount: number;
-      headline: CategoryComparison;
-      others: CategoryComparison[];
-    }
-  | { kind: 'current'; paces: CategoryPace[] };
+export interface PaceTrend {
+  /** The length of each compared period. Null when the last run is compared with earlier ones. */
+  weekCount: number | null;
+  comparisons: CategoryComparison[];
+  /** The current pace of each category that has nothing to be compared with. */
+  unmatchedPaces: CategoryPace[];
+}
 
 export interface WeekVolume {
   startDate: CalendarDate;
@@ -57,7 +57,7 @@ export interface DashboardInput {
 
 export interface Dashboard {
   paceTrend: PaceTrend;
-  /** The plan's weeks until it ends; otherwise the last eight calendar weeks. */
+  /** The plan's weeks from its start to its end; otherwise the last eight calendar weeks. */
   volume: { isPlanWeeks: boolean; weeks: WeekVolume[] };
   /** Oldest first. */
   cadence: CadencePoint[];
@@ -79,24 +79,35 @@ function listWeekStarts(firstDate: CalendarDate, weekCount: number): CalendarDat
   return Array.from({ length: weekCount }, (_, index) => addDays(firstDate, index * DAYS_PER_WEEK));
 }
 
+function createPaceTrend(
+  weekCount: number | null,
+  comparisons: CategoryComparison[],
+  currentRuns: readonly Run[],
+): PaceTrend {
+  const unmatchedPaces = getCategoryPaces(currentRuns).filter(
+    (pace) => !comparisons.some(({ category }) => category === pace.category),
+  );
+  return { weekCount, comparisons, unmatchedPaces };
+}
+
 function getPaceTrend(recentRuns: readonly Run[], today: CalendarDate): PaceTrend {
   for (const weekCount of PACE_WINDOW_WEEK_COUNTS) {
-    const [headline, ...others] = compareCategories(
-      selectWeeks(recentRuns, getWindowStart(today, 2 * weekCount), weekCount),
-      selectWeeks(recentRuns, getWindowStart(today, weekCount), weekCount),
-    );
-    if (headline) return { kind: 'comparison', weekCount, headline, others };
+    const baselineRuns = selectWeeks(recentRuns, getWindowStart(today, 2 * weekCount), weekCount);
+    const currentRuns = selectWeeks(recentRuns, getWindowStart(today, weekCount), weekCount);
+    const comparisons = compareCategories(baselineRuns, currentRuns);
+    if (comparisons.length > 0) return createPaceTrend(weekCount, comparisons, currentRuns);
   }
-  return { kind: 'current', paces: getCategoryPaces(recentRuns) };
+  return createPaceTrend(null, compareLastRuns(recentRuns), recentRuns);
 }
 
 function getVolume(input: DashboardInput): Dashboard['volume'] {
   const { runs, today, planStartDate, workoutProgress } = input;
-  const isPlanWeeks = planStartDate !== undefined && today <= getPlanEndDate(planStartDate);
+  const isPlanWeeks =
+    planStartDate !== undefined && today >= planStartDate && today <= getPlanEndDate(planStartDate);
   const firstDate = isPlanWeeks
     ? planStartDate
     : addDays(getWeekStart(today), (1 - PLAN_WEEK_COUNT) * DAYS_PER_WEEK);
-  const workouts = workoutProgress.map(({ workout }) => workout);
+  const workouts = isPlanWeeks ? workoutProgress.map(({ workout }) => workout) : [];
   const weeks = listWeekStarts(firstDate, PLAN_WEEK_COUNT).map((startDate) => {
     const endDate = addDays(startDate, DAYS_PER_WEEK);
     const isInWeek = (date: CalendarDate): boolean => date >= startDate && date < endDate;
@@ -115,26 +126,27 @@ function averageCadence(runs: readonly Run[]): number {
   return Math.round(weightedSum / sumBy(runs, (run) => run.movingTimeS));
 }
 
-/** One point per run while there are few runs, then one per week, dated by its last run. */
+/** One point per week, dated by its last run. With too few weeks for a trend, one per run. */
 function getCadenceTrend(recentRuns: readonly Run[], today: CalendarDate): CadencePoint[] {
-  const runs = recentRuns
-    .filter((run) => run.avgCadenceSpm !== null && run.movingTimeS > 0)
-    .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
-  const groups =
-    runs.length <= MAX_CADENCE_POINT_COUNT
-      ? runs.map((run) => [run])
-      : listWeekStarts(getWindowStart(today, HISTORY_WEEK_COUNT), HISTORY_WEEK_COUNT).map(
-          (startDate) => selectWeeks(runs, startDate),
-        );
+  const runs = recentRuns.filter((run) => run.avgCadenceSpm !== null && run.movingTimeS > 0);
+  const weeks = listWeekStarts(getWindowStart(today, HISTORY_WEEK_COUNT), HISTORY_WEEK_COUNT)
+    .map((startDate) => selectWeeks(runs, startDate))
+    .filter((weekRuns) => weekRuns.length > 0);
+  const groups = weeks.length >= MIN_CADENCE_WEEK_COUNT ? weeks : runs.map((run) => [run]);
   return groups.flatMap((group) => {
     const lastRun = group.at(-1);
     return lastRun ? [{ date: lastRun.date, cadenceSpm: averageCadence(group) }] : [];
   });
 }
 
-function getAdherence(workoutProgress: readonly WorkoutProgress[]): Adherence {
+function getAdherence(workoutProgress: readonly WorkoutProgress[], today: CalendarDate): Adherence {
+  // A workout skipped in advance, as by a planned pause, counts from its date.
+  const dueWorkouts = workoutProgress.filter(
+    ({ workout, status }) =>
+      workout.type !== 'rest' && (workout.date <= today || status === 'done'),
+  );
   const countStatus = (status: WorkoutProgress['status']): number =>
-    workoutProgress.filter((item) => item.status === status && item.workout.type !== 'rest').length;
+    dueWorkouts.filter((item) => item.status === status).length;
   return {
     doneCount: countStatus('done'),
     missedCount: countStatus('missed'),
@@ -145,12 +157,14 @@ function getAdherence(workoutProgress: readonly WorkoutProgress[]): Adherence {
 export function computeDashboard(input: DashboardInput): Dashboard {
   const { runs, today, workoutProgress } = input;
   const historyStart = getWindowStart(today, HISTORY_WEEK_COUNT);
-  const recentRuns = selectWeeks(runs, historyStart, HISTORY_WEEK_COUNT);
+  const recentRuns = selectWeeks(runs, historyStart, HISTORY_WEEK_COUNT).sort(
+    (a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt),
+  );
   return {
     paceTrend: getPaceTrend(recentRuns, today),
     volume: getVolume(input),
     cadence: getCadenceTrend(recentRuns, today),
-    adherence: getAdherence(workoutProgress),
+    adherence: getAdherence(workoutProgress, today),
     personalRecords: getPersonalRecords(runs),
   };
 }

@@ -76,6 +76,15 @@ export function compareCategories(
   });
 }
 
+/** Compares each category's last comparable run with its earlier ones. `runs` is oldest first. */
+export function compareLastRuns(runs: readonly Run[]): CategoryComparison[] {
+  const comparableRuns = runs.filter((run) => getComparableEfforts(run).length > 0);
+  return PACE_CATEGORIES.flatMap((category) => {
+    const categoryRuns = comparableRuns.filter((run) => getPaceCategory(run) === category);
+    return compareCategories(categoryRuns.slice(0, -1), categoryRuns.slice(-1));
+  });
+}
+
 /**
  * Averages the categories with the same weights in both periods, so that a change in the mix of
  * workouts cannot pass for a change in pace. Null without a comparison.
