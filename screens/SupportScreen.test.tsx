@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { FunctionCallError } from '@/lib/domain/errors';
 import { createTicket } from '@/tests/support/premium';
 import { createPremiumServer } from '@/tests/support/premium-server';
 import { createProfile } from '@/tests/support/records';
@@ -9,9 +10,10 @@ import { createTicketContract } from '@/types/functions/premium';
 
 const FIELD_LABEL = 'Como podemos ajudar?';
 
-async function renderSupport({ url = '/support', settings, ticket } = {}) {
+async function renderSupport({ url = '/support', settings, ticket, error } = {}) {
   const { functions, publish } = createPremiumServer();
   functions.setHandler(createTicketContract, (input) => {
+    if (error) throw error;
     publish('ticket', createTicket(input));
     return {};
   });
@@ -30,6 +32,16 @@ test('keeps a message written offline pending until the connection returns', asy
   expect(await screen.findByText('Pendente')).toBeVisible();
   setDevSettings({ isOffline: false });
   expect(await screen.findByText('Em análise')).toBeVisible();
+});
+
+test.each([
+  ['resource-exhausted', /O limite é de 10 mensagens por dia/],
+  ['internal', 'Não deu certo. Tente de novo.'],
+])('explains a resend that fails with %s', async (code, message) => {
+  const user = await renderSupport({ error: new FunctionCallError(code, 'Refused.') });
+  await sendMessage(user, 'O GPS parou.');
+  await user.press(await screen.findByRole('button', { name: 'Enviar agora' }));
+  expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test("shows the support agent's reply", async () => {

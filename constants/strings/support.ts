@@ -25,7 +25,8 @@ export const support = {
   list: {
     title: 'Suas mensagens',
     empty: 'Suas mensagens e as respostas do suporte aparecem aqui.',
-    pendingHint: 'Guardada no aparelho até ser enviada. O limite é de {{limit}} por dia.',
+    pendingHint: 'Guardada no aparelho até ser enviada.',
+    limitReached: 'O limite é de {{limit}} mensagens por dia. Esta fica guardada para amanhã.',
     sendNow: 'Enviar agora',
   },
   statuses: {

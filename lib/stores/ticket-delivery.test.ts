@@ -42,6 +42,6 @@ test('sends a stored ticket at the next launch', async () => {
 test('keeps a ticket pending when the server fails', async () => {
   await openTestAccount();
   await submitTicket('Ajuda');
-  await deliverTickets();
+  await expect(deliverTickets()).rejects.toThrow();
   expect(usePendingTickets.getState()).toMatchObject([{ text: 'Ajuda' }]);
 });

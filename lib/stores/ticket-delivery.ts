@@ -47,10 +47,14 @@ async function sendPendingTickets(userId: string): Promise<void> {
   }
 }
 
-/** Never rejects: after a failure the tickets stay pending, and resending one is harmless. */
+/** After a rejection the unsent tickets stay pending, and resending one is harmless. */
 export function deliverTickets(): Promise<void> {
   const userId = getUserId();
-  return enqueueDelivery(() => sendPendingTickets(userId)).catch(() => undefined);
+  return enqueueDelivery(() => sendPendingTickets(userId));
+}
+
+function deliverInBackground(): void {
+  deliverTickets().catch(() => undefined);
 }
 
 /** Resolves once the ticket is stored on the phone. It is sent now, or when a connection returns. */
@@ -58,13 +62,13 @@ export async function submitTicket(text: string): Promise<void> {
   const createdAt = toInstant(getServices().clock.getNowMs());
   const ticket = pendingTicketSchema.parse({ id: randomUUID(), text, createdAt });
   await updatePendingTickets(getUserId(), (tickets) => [...tickets, ticket]);
-  void deliverTickets();
+  deliverInBackground();
 }
 
 /** Sends pending tickets at launch and on reconnection. Returns the function that stops it. */
 export function startTicketDelivery(): () => void {
-  void deliverTickets();
-  const stopListening = subscribeToAvailability(() => void deliverTickets());
+  deliverInBackground();
+  const stopListening = subscribeToAvailability(deliverInBackground);
   return () => {
     stopListening();
     usePendingTickets.setState([], true);

@@ -11,8 +11,10 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Row';
+import { showErrorToast } from '@/components/toast';
 import { colors, spacing } from '@/constants/theme';
 import { toCalendarDate } from '@/lib/domain/calendar';
+import { hasErrorCode } from '@/lib/domain/errors';
 import { formatDate } from '@/lib/domain/format-date';
 import { useDeviceStore } from '@/lib/stores/device-store';
 import { deliverTickets } from '@/lib/stores/ticket-delivery';
@@ -30,17 +32,22 @@ const STATUS_APPEARANCE = {
 function PendingActions(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useDeviceStore((state) => state.isOnline);
+
+  const handleSend = (): Promise<void> =>
+    deliverTickets().catch((error: unknown) => {
+      if (!hasErrorCode(error, 'resource-exhausted')) throw error;
+      showErrorToast(t('support.list.limitReached', { limit: DAILY_TICKET_LIMIT }));
+    });
+
   return (
     <>
-      <AppText variant="caption">
-        {t('support.list.pendingHint', { limit: DAILY_TICKET_LIMIT })}
-      </AppText>
+      <AppText variant="caption">{t('support.list.pendingHint')}</AppText>
       {isOnline && (
         <Button
           label={t('support.list.sendNow')}
           variant="secondary"
           isCompact
-          onPress={deliverTickets}
+          onPress={handleSend}
         />
       )}
     </>
