@@ -3,12 +3,10 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { navigateBack } from '@/components/navigation';
 import { Row } from '@/components/Row';
@@ -18,14 +16,10 @@ import { StateView } from '@/components/StateView';
 import { showSuccessToast } from '@/components/toast';
 import { colors, spacing } from '@/constants/theme';
 import { usePlanState } from '@/hooks/use-plan-state';
-import { addDays } from '@/lib/domain/calendar';
-import { capitalizeFirst } from '@/lib/domain/format';
-import { formatDate } from '@/lib/domain/format-date';
 import {
   countPauseDays,
   findOpenPause,
   getDefaultPausePeriod,
-  isValidPause,
   type PausePeriod,
   withoutPause,
 } from '@/lib/domain/plan-changes/pause';
@@ -34,7 +28,7 @@ import { pausePlan } from '@/lib/stores/pause-actions';
 
 import { PAUSE_ICONS } from './pause/PauseCard';
 import { PauseEffects } from './pause/PauseEffects';
-import { Stepper } from './pause/Stepper';
+import { PeriodPicker } from './pause/PeriodPicker';
 
 const REASONS = ['illness', 'travel'] as const;
 
@@ -51,27 +45,23 @@ function PauseForm({ state, defaultPeriod }: PauseFormProps): ReactElement {
     REASONS.find((option) => option === (params.reason ?? openPause?.reason)) ?? 'illness',
   );
   const [period, setPeriod] = useState<PausePeriod>(openPause ?? defaultPeriod);
-  const { startDate, endDate } = period;
 
-  const shiftPeriod = (dayCount: number): PausePeriod => ({
-    startDate: addDays(startDate, dayCount),
-    endDate: addDays(endDate, dayCount),
-  });
-  const resizePeriod = (dayCount: number): PausePeriod => ({
-    startDate,
-    endDate: addDays(endDate, dayCount),
-  });
   const savePause = async (): Promise<void> => {
-    await pausePlan({ reason, startDate, endDate });
+    await pausePlan({ ...period, reason });
     showSuccessToast(t('plan.pause.saved'));
     navigateBack();
   };
 
   return (
     <Screen
-      header={<ScreenHeader title={t('plan.options.pause')} />}
+      header={
+        <ScreenHeader title={t(openPause ? 'plan.options.editPause' : 'plan.options.pause')} />
+      }
       footer={
-        <Button label={t(openPause ? 'common.save' : 'plan.pause.confirm')} onPress={savePause} />
+        <Button
+          label={t('plan.pause.confirm', { count: countPauseDays(period) })}
+          onPress={savePause}
+        />
       }
     >
       <AppText color={colors.textSecondary}>{t('plan.pause.introduction')}</AppText>
@@ -86,31 +76,7 @@ function PauseForm({ state, defaultPeriod }: PauseFormProps): ReactElement {
           />
         ))}
       </Row>
-      <Card shape="row">
-        <Stepper
-          label={t('plan.pause.startDate')}
-          valueText={
-            startDate === state.today
-              ? t('home.day.today')
-              : capitalizeFirst(formatDate(startDate, 'short'))
-          }
-          decrementLabel={t('plan.pause.earlierStart')}
-          incrementLabel={t('plan.pause.laterStart')}
-          canDecrement={isValidPause(state, shiftPeriod(-1))}
-          canIncrement={isValidPause(state, shiftPeriod(1))}
-          onStep={(step) => setPeriod(shiftPeriod(step))}
-        />
-        <Divider />
-        <Stepper
-          label={t('common.metrics.duration')}
-          valueText={t('plan.dayCount', { count: countPauseDays(period) })}
-          decrementLabel={t('plan.pause.shorter')}
-          incrementLabel={t('plan.pause.longer')}
-          canDecrement={isValidPause(state, resizePeriod(-1))}
-          canIncrement={isValidPause(state, resizePeriod(1))}
-          onStep={(step) => setPeriod(resizePeriod(step))}
-        />
-      </Card>
+      <PeriodPicker state={state} period={period} onChange={setPeriod} />
       <PauseEffects state={openPause ? withoutPause(state, openPause) : state} period={period} />
       {reason === 'illness' && (
         <Banner icon={PAUSE_ICONS.illness} message={t('plan.pause.illnessAdvice')} />
@@ -123,7 +89,9 @@ export function PlanPauseScreen(): ReactElement {
   const { t } = useTranslation();
   const state = usePlanState();
   const defaultPeriod = state && getDefaultPausePeriod(state);
-  if (defaultPeriod) return <PauseForm state={state} defaultPeriod={defaultPeriod} />;
+  // The key resets the form at midnight, when its period may no longer be valid.
+  if (defaultPeriod)
+    return <PauseForm key={state.today} state={state} defaultPeriod={defaultPeriod} />;
   return (
     <Screen header={<ScreenHeader />}>
       <StateView

@@ -8,23 +8,19 @@ import { renderApp } from '@/tests/support/render-app';
 import { createRatedRunPair, createRunOn, createSchedule } from '@/tests/support/schedule';
 
 const PAGE_WIDTH = Dimensions.get('window').width;
-const INITIAL_PAGE_INDEX = 50;
 
-function scrollToPage(list, pageIndex) {
-  fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: pageIndex * PAGE_WIDTH, y: 0 } } });
+function scrollWeekStrip(pageCount) {
+  fireEvent.scroll(screen.getByTestId('week-strip'), {
+    nativeEvent: {
+      contentOffset: { x: pageCount * PAGE_WIDTH, y: 0 },
+      contentSize: { width: 8 * PAGE_WIDTH, height: 86 },
+      layoutMeasurement: { width: PAGE_WIDTH, height: 86 },
+    },
+  });
 }
 
 function getButton(name) {
   return screen.getByRole('button', { name });
-}
-
-/** The calendar renders its days once its list is measured and scrolled to the initial page. */
-async function layOutWeekStrip() {
-  const list = screen.getByTestId('week-strip').find(({ type }) => type === 'RCTScrollView');
-  fireEvent(list, 'layout', { nativeEvent: { layout: { width: PAGE_WIDTH, height: 86 } } });
-  await act(() => jest.advanceTimersByTimeAsync(100));
-  scrollToPage(list, INITIAL_PAGE_INDEX);
-  return list;
 }
 
 describe('the week', () => {
@@ -33,7 +29,6 @@ describe('the week', () => {
     await renderApp({
       records: { ...records, plan: { ...records.plan, startDate: '2027-01-09' } },
     });
-    await layOutWeekStrip();
     const days = within(screen.getByTestId('week-strip')).getAllByRole('radio');
     expect(days.map((day) => day.props.accessibilityLabel)).toEqual([
       'sábado, 9 de jan., Descanso',
@@ -48,17 +43,21 @@ describe('the week', () => {
 
   test('shows the workout of the tapped day', async () => {
     const { user } = await renderApp({ records: createSchedule() });
-    await layOutWeekStrip();
     await user.press(screen.getByRole('radio', { name: /quinta, 14/ }));
     expect(screen.getByText('5 × 400 m')).toBeOnTheScreen();
   });
 
   test('follows a swipe', async () => {
     await renderApp({ records: createSchedule() });
-    const list = await layOutWeekStrip();
-    fireEvent(list, 'scrollBeginDrag');
-    scrollToPage(list, INITIAL_PAGE_INDEX + 1);
+    scrollWeekStrip(1);
     expect(screen.getByRole('heading', { name: 'Semana 2 de 8' })).toBeOnTheScreen();
+  });
+
+  test('returns when a drag passes half a page and comes back', async () => {
+    await renderApp({ records: createSchedule() });
+    scrollWeekStrip(0.6);
+    scrollWeekStrip(0);
+    expect(screen.getByRole('heading', { name: 'Semana 1 de 8' })).toBeOnTheScreen();
   });
 
   test('moves to the next one', async () => {

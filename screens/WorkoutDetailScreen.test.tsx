@@ -22,6 +22,7 @@ test('undoing an intensity step restores the pace range', async () => {
   const { pressButton } = await renderWorkout('intervals-1', { adjustment: createIntensityStep() });
   await screen.findByText('5:28–6:09');
   await pressButton('Desfazer: Aliviamos os treinos fortes');
+  await pressButton('Desfazer ajuste');
   expect(screen.getByText('5:20–6:00')).toBeOnTheScreen();
 });
 
@@ -78,7 +79,7 @@ describe('Skip', () => {
   test('can be undone', async () => {
     const workouts = { 'easy-1': { status: 'skipped', skipReason: 'Clima' } };
     const { pressButton } = await renderWorkout('easy-1', { workouts });
-    await pressButton('Desfazer pulo');
+    await pressButton('Restaurar treino');
     expect(screen.getByRole('button', { name: 'Iniciar' })).toBeOnTheScreen();
   });
 });

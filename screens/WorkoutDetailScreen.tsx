@@ -60,7 +60,7 @@ export function WorkoutDetailScreen(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={capitalizeFirst(formatDate(workout.date, 'medium'))} />}
-      footer={<WorkoutFooter key={id} state={state} progress={progress} />}
+      footer={status !== 'skipped' && <WorkoutFooter key={id} state={state} progress={progress} />}
     >
       <Row gap={spacing.sm} isWrapping>
         <CategoryChip workout={workout} />
@@ -82,6 +82,7 @@ export function WorkoutDetailScreen(): ReactElement {
       </View>
       <WorkoutOutcome state={state} progress={progress} />
       <Card>
+        {status === 'done' && <AppText variant="label">{t('workout.statuses.planned')}</AppText>}
         <WorkoutStats workout={workout} />
       </Card>
       <SegmentList workout={workout} />

@@ -21,13 +21,15 @@ export type WorkoutChange = z.infer<typeof workoutChangeSchema>;
 const easingSchema = z.object({
   original: workoutSchema,
   volumeRatio: z.number().positive().max(1),
+  /** Multiplies the paces in s/km. Absent means 1. */
+  paceRatio: z.number().min(1).max(1.1).optional(),
 });
 export type Easing = z.infer<typeof easingSchema>;
 
 const MAX_WORKOUT_COUNT = 56;
 const workoutIdsSchema = z.array(idSchema).max(MAX_WORKOUT_COUNT);
 const easingsSchema = z.array(easingSchema).max(MAX_WORKOUT_COUNT);
-/** The runs that caused the adjustment. They count toward no later one. */
+/** The runs whose effort caused the adjustment. They count toward no later one. */
 const runIdsSchema = z.array(idSchema).max(3);
 
 const baseSchema = z.object({ id: idSchema, planId: idSchema, createdAt: instantSchema });

@@ -7,6 +7,11 @@ export const adaptation = {
   explanation: 'Ajustamos este treino. {{reason}}',
   datedReason: '{{date}} · {{reason}}',
   undoAdjustment: 'Desfazer: {{title}}',
+  undoQuestion: {
+    title: 'Desfazer este ajuste?',
+    message: '“{{title}}” deixa de valer para todos os treinos que ainda faltam.',
+    confirm: 'Desfazer ajuste',
+  },
   adjustments: {
     down: {
       title: 'Aliviamos os treinos fortes',

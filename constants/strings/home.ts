@@ -6,8 +6,6 @@ export const home = {
   history: 'Histórico',
   week: {
     title: 'Semana {{week}} de {{weekCount}}',
-    beforePlan: 'Antes do plano',
-    afterPlan: 'Depois do plano',
     previous: 'Semana anterior',
     next: 'Próxima semana',
     backToToday: 'Voltar para hoje',
@@ -35,8 +33,6 @@ export const home = {
     openRun: 'Ver corrida',
     restTitle: 'Dia de descanso',
     restMessage: 'É no descanso que o corpo absorve o treino e fica mais forte.',
-    outsidePlanTitle: 'Sem treino neste dia',
-    outsidePlanMessage: 'Esta data fica fora das 8 semanas do seu plano.',
     nextWorkout: 'Próximo treino',
   },
   beforeStart: {

@@ -3,8 +3,6 @@ export const plan = {
   dateRange: '{{start}} a {{end}}',
   doneCount: '{{doneCount}} de {{workoutCount}} treinos',
   distanceProgress: '{{distance}} de {{plannedDistance}} km',
-  dayCount_one: '1 dia',
-  dayCount_other: '{{count}} dias',
   week: {
     title: 'Semana {{week}}',
     currentTitle: 'Semana {{week}} · atual',
@@ -27,11 +25,8 @@ export const plan = {
       travel: 'Pausa por viagem',
       absence: 'Dias sem correr',
     },
-    startDate: 'Primeiro dia fora',
-    earlierStart: 'Começar um dia antes',
-    laterStart: 'Começar um dia depois',
-    shorter: 'Um dia a menos',
-    longer: 'Um dia a mais',
+    startDate: 'Primeiro dia',
+    endDate: 'Último dia',
     effects: {
       title: 'O que muda',
       skipped_zero: 'Nenhum treino fica de fora',
@@ -40,13 +35,15 @@ export const plan = {
       returnDate: 'Volta: {{date}}',
       unchangedReturn: 'Os treinos seguintes ficam como estão.',
       shortReturn: 'O primeiro treino da volta vira uma rodagem leve.',
-      longReturn: 'Primeiro com metade do volume, depois com três quartos, sempre leve.',
+      longReturn:
+        'Primeiro com metade do volume, depois com três quartos, sempre em ritmo mais lento.',
       endDate: 'O plano ainda termina em {{date}}',
     },
     longBreakAdvice:
       'Com 6 dias ou mais sem correr, a meta pode ficar apertada. Se preferir, crie um plano novo na volta.',
     illnessAdvice: 'Com febre, falta de ar ou dor no peito, só volte com liberação médica.',
-    confirm: 'Pausar plano',
+    confirm_one: 'Pausar por 1 dia',
+    confirm_other: 'Pausar por {{count}} dias',
     saved: 'Pausa marcada',
     activeMessage: 'Sem treinos até {{end}}. A data final do plano não muda.',
     futureMessage: 'Sem treinos de {{start}} a {{end}}. A data final do plano não muda.',
@@ -87,3 +84,24 @@ export const plan = {
     unavailableMessage: 'O resultado aparece aqui quando você terminar um plano.',
   },
 } as const;
+
+/** In the shape of react-native-calendars' `LocaleConfig`. */
+export const calendarLocale = {
+  monthFormat: "MMMM 'de' yyyy",
+  monthNames: [
+    'Janeiro',
+    'Fevereiro',
+    'Março',
+    'Abril',
+    'Maio',
+    'Junho',
+    'Julho',
+    'Agosto',
+    'Setembro',
+    'Outubro',
+    'Novembro',
+    'Dezembro',
+  ],
+  dayNames: ['domingo', 'segunda', 'terça', 'quarta', 'quinta', 'sexta', 'sábado'],
+  dayNamesShort: ['dom', 'seg', 'ter', 'qua', 'qui', 'sex', 'sáb'],
+};

@@ -53,7 +53,7 @@ export const workout = {
     pauseSuggestion: 'Vai ficar mais dias fora? Pause o plano',
     confirm: 'Pular treino',
     done: 'Treino pulado',
-    undo: 'Desfazer pulo',
+    undo: 'Restaurar treino',
     undone: 'Treino de volta ao plano',
   },
   move: {

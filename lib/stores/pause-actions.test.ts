@@ -28,6 +28,13 @@ test('the first workout after a long pause is an easy run at half the volume', a
   expect(getWorkout('intervals-2')).toMatchObject({ type: 'easy', targetDistanceM: 3000 });
 });
 
+test('the first workout after a pause of 28 days has slower paces', async () => {
+  await openTestAccount({ records: createSchedule() });
+  await pausePlan({ reason: 'illness', startDate: '2027-01-12', endDate: '2027-02-08' });
+  // The plan was generated with 420–460 s/km.
+  expect(getWorkout('easy-5').segments[0]).toMatchObject({ paceMinSec: 449, paceMaxSec: 492 });
+});
+
 test('cancelling a pause on its first day restores every workout', async () => {
   const records = createSchedule();
   await openTestAccount({ records });

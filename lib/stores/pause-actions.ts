@@ -2,13 +2,9 @@ import { randomUUID } from 'expo-crypto';
 
 import { t } from '@/constants/i18n';
 import { addDays } from '@/lib/domain/calendar';
-import {
-  findOpenPause,
-  getPauseEffects,
-  type PausePeriod,
-  withoutPause,
-} from '@/lib/domain/plan-changes/pause';
+import { findOpenPause, type PausePeriod, withoutPause } from '@/lib/domain/plan-changes/pause';
 import type { PlanState } from '@/lib/domain/plan-changes/plan-state';
+import { getPauseEffects } from '@/lib/domain/plan-changes/training-break';
 import type { Pause } from '@/types/adaptation';
 
 import { createMarker } from './adaptation-actions';

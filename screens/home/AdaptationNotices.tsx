@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -90,7 +89,6 @@ export function FatigueNotice({ notice }: NoticeProps<'fatigue'>): ReactElement 
       {!isPremium && workout && isHardWorkout(workout) && (
         <Button
           variant="ghost"
-          icon={Sparkles}
           label={t('adaptation.premium.link')}
           onPress={() => router.navigate('/paywall')}
         />

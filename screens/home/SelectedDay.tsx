@@ -1,4 +1,3 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Moon from 'lucide-react-native/icons/moon';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
@@ -15,8 +14,7 @@ import { spacing } from '@/constants/theme';
 import { formatDuration, formatKm } from '@/lib/domain/format';
 import { findPauseOn } from '@/lib/domain/plan-changes/pause';
 import { getUpcomingWorkouts, type PlanState } from '@/lib/domain/plan-changes/plan-state';
-import { getDayProgress, isPlanWeek } from '@/lib/domain/plan-changes/plan-summary';
-import { getPlanWeek } from '@/lib/domain/plan/schedule';
+import { getDayProgress } from '@/lib/domain/plan-changes/plan-summary';
 import type { CalendarDate } from '@/types/primitives';
 
 import { PauseCard } from '../pause/PauseCard';
@@ -31,15 +29,6 @@ interface DayProps {
 
 function RestCard({ state, date }: DayProps): ReactElement {
   const { t } = useTranslation();
-  if (!isPlanWeek(getPlanWeek(state.plan.startDate, date))) {
-    return (
-      <MessageCard
-        icon={CalendarX}
-        title={t('home.day.outsidePlanTitle')}
-        message={t('home.day.outsidePlanMessage')}
-      />
-    );
-  }
   const nextWorkout = getUpcomingWorkouts(state).find((workout) => workout.date > date);
   return (
     <MessageCard icon={Moon} title={t('home.day.restTitle')} message={t('home.day.restMessage')}>

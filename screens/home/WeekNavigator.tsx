@@ -11,19 +11,12 @@ import { Touchable } from '@/components/Touchable';
 import { t } from '@/constants/i18n';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { countDaysBetween } from '@/lib/domain/calendar';
-import { clampValue } from '@/lib/domain/math';
 import type { PlanState } from '@/lib/domain/plan-changes/plan-state';
-import { findRace, getWeekProgress, isPlanWeek } from '@/lib/domain/plan-changes/plan-summary';
+import { findRace, isPlanWeek } from '@/lib/domain/plan-changes/plan-summary';
 import { getPlanEndDate, getPlanWeek } from '@/lib/domain/plan/schedule';
 import { PLAN_WEEK_COUNT } from '@/types/plan';
 
-import { describeWeek } from '../plan/plan-text';
-import type { WeekSelection } from './WeekStrip';
-
-function getWeekTitle(week: number): string {
-  if (isPlanWeek(week)) return t('home.week.title', { week, weekCount: PLAN_WEEK_COUNT });
-  return t(week < 1 ? 'home.week.beforePlan' : 'home.week.afterPlan');
-}
+import { describeWeekDates } from '../plan/plan-text';
 
 function describeCountdown(state: PlanState): string {
   const race = findRace(state);
@@ -55,34 +48,29 @@ function WeekArrow({ icon: Icon, label, isDisabled, onPress }: WeekArrowProps): 
   );
 }
 
-export function WeekNavigator({ state, selectedDate, onSelectDate }: WeekSelection): ReactElement {
+interface WeekNavigatorProps {
+  state: PlanState;
+  week: number;
+  onShowWeek: (week: number) => void;
+}
+
+export function WeekNavigator({ state, week, onShowWeek }: WeekNavigatorProps): ReactElement {
   const { t } = useTranslation();
-  const { startDate } = state.plan;
-  const week = getPlanWeek(startDate, selectedDate);
-  const currentWeek = getPlanWeek(startDate, state.today);
-
-  const showWeek = (requestedWeek: number): void => {
-    const targetWeek = clampValue(requestedWeek, 1, PLAN_WEEK_COUNT);
-    const firstWorkoutDate = getWeekProgress(state, targetWeek)[0]?.workout.date ?? startDate;
-    onSelectDate(targetWeek === currentWeek ? state.today : firstWorkoutDate);
-  };
-
+  const currentWeek = getPlanWeek(state.plan.startDate, state.today);
   return (
     <Row gap={0} style={styles.row}>
       <View style={styles.text}>
         <AppText role="heading" variant="heading">
-          {getWeekTitle(week)}
+          {t('home.week.title', { week, weekCount: PLAN_WEEK_COUNT })}
         </AppText>
-        {isPlanWeek(week) && (
-          <AppText variant="caption" numberOfLines={1}>
-            {week === currentWeek ? describeCountdown(state) : describeWeek(state.plan, week)}
-          </AppText>
-        )}
+        <AppText variant="caption">
+          {week === currentWeek ? describeCountdown(state) : describeWeekDates(state.plan, week)}
+        </AppText>
       </View>
       {week !== currentWeek && isPlanWeek(currentWeek) && (
         <Touchable
           aria-label={t('home.week.backToToday')}
-          onPress={() => showWeek(currentWeek)}
+          onPress={() => onShowWeek(currentWeek)}
           style={styles.button}
         >
           <AppText variant="captionStrong" color={colors.accent}>
@@ -94,13 +82,13 @@ export function WeekNavigator({ state, selectedDate, onSelectDate }: WeekSelecti
         icon={ChevronLeft}
         label={t('home.week.previous')}
         isDisabled={week <= 1}
-        onPress={() => showWeek(week - 1)}
+        onPress={() => onShowWeek(week - 1)}
       />
       <WeekArrow
         icon={ChevronRight}
         label={t('home.week.next')}
         isDisabled={week >= PLAN_WEEK_COUNT}
-        onPress={() => showWeek(week + 1)}
+        onPress={() => onShowWeek(week + 1)}
       />
     </Row>
   );

@@ -1,83 +1,102 @@
-import { createContext, memo, type ReactElement, use } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CalendarProvider, type DateData, WeekCalendar } from 'react-native-calendars';
+import { memo, type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { FlatList, type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
 import { DAY_PILL_HEIGHT, DayPill } from '@/components/DayPill';
-import { colors, spacing } from '@/constants/theme';
-import { getWeekday } from '@/lib/domain/calendar';
+import { Row } from '@/components/Row';
+import { spacing } from '@/constants/theme';
+import { clampValue } from '@/lib/domain/math';
 import type { PlanState } from '@/lib/domain/plan-changes/plan-state';
-import { getDayProgress, isPlanWeek } from '@/lib/domain/plan-changes/plan-summary';
-import { getPlanWeek } from '@/lib/domain/plan/schedule';
+import { getDayProgress } from '@/lib/domain/plan-changes/plan-summary';
+import { getPlanWeek, getPlanWeekDates } from '@/lib/domain/plan/schedule';
+import { PLAN_WEEK_COUNT } from '@/types/plan';
 import type { CalendarDate } from '@/types/primitives';
 
-const CALENDAR_THEME = { calendarBackground: colors.background };
+const WEEKS = Array.from({ length: PLAN_WEEK_COUNT }, (_, index) => index + 1);
 
 const MemoizedDayPill = memo(DayPill);
 
-export interface WeekSelection {
+export interface WeekStripHandle {
+  scrollToWeek: (week: number) => void;
+}
+
+interface WeekStripProps {
+  ref: Ref<WeekStripHandle>;
   state: PlanState;
+  pageWidth: number;
   selectedDate: CalendarDate;
   onSelectDate: (date: CalendarDate) => void;
+  /** Called when a scroll brings another week over more than half of the strip. */
+  onWeekChange: (week: number) => void;
 }
 
-// The calendar memoizes its days and passes them no props of ours.
-const WeekSelectionContext = createContext<WeekSelection | null>(null);
+/**
+ * One page per plan week. It does not use react-native-calendars' `WeekCalendar`, which reports
+ * only the first page change of a drag and cannot be limited to the plan's weeks.
+ */
+export function WeekStrip({
+  ref,
+  state,
+  pageWidth,
+  selectedDate,
+  onSelectDate,
+  onWeekChange,
+}: WeekStripProps): ReactElement {
+  const { startDate } = state.plan;
+  const selectedWeek = getPlanWeek(startDate, selectedDate);
+  const [initialIndex] = useState(selectedWeek - 1);
+  const listRef = useRef<FlatList<number>>(null);
 
-function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | null {
-  const selection = use(WeekSelectionContext);
-  if (!selection || !dateData) return null;
-  const { state, selectedDate, onSelectDate } = selection;
-  const date = dateData.dateString;
-  const week = getPlanWeek(state.plan.startDate, date);
-  const weekDistance = Math.abs(week - getPlanWeek(state.plan.startDate, selectedDate));
-  // The calendar mounts five weeks on each side; outside the plan only the adjacent ones are drawn.
-  if (weekDistance > 1 && !isPlanWeek(week)) return null;
-  return (
-    <View aria-hidden={weekDistance > 0} style={styles.day}>
-      <MemoizedDayPill
-        date={date}
-        progress={getDayProgress(state, date)[0]}
-        isSelected={date === selectedDate}
-        isToday={date === state.today}
-        isDimmed={!isPlanWeek(week)}
-        onSelect={onSelectDate}
-      />
-    </View>
-  );
-}
+  useImperativeHandle(ref, () => ({
+    scrollToWeek: (week) => listRef.current?.scrollToIndex({ index: week - 1, animated: false }),
+  }));
 
-/** Each page is one plan week, so it starts on the weekday on which the plan started. */
-export function WeekStrip(selection: WeekSelection): ReactElement {
-  const { width } = useWindowDimensions();
-  return (
-    <WeekSelectionContext value={selection}>
-      <View testID="week-strip" style={styles.strip}>
-        <CalendarProvider date={selection.selectedDate} onDateChanged={selection.onSelectDate}>
-          <WeekCalendar
-            // The calendar reads its width once.
-            key={width}
-            firstDay={getWeekday(selection.state.plan.startDate)}
-            calendarWidth={width}
-            calendarHeight={DAY_PILL_HEIGHT}
-            dayComponent={CalendarDay}
-            theme={CALENDAR_THEME}
-            allowShadow={false}
-            hideDayNames
-            style={styles.week}
+  const reportVisibleWeek = ({ contentOffset }: NativeScrollEvent): void => {
+    const week = clampValue(Math.round(contentOffset.x / pageWidth) + 1, 1, PLAN_WEEK_COUNT);
+    if (week !== selectedWeek) onWeekChange(week);
+  };
+
+  const renderWeek = (week: number): ReactElement => (
+    <Row
+      role="radiogroup"
+      aria-hidden={week !== selectedWeek}
+      gap={0}
+      style={[styles.week, { width: pageWidth }]}
+    >
+      {getPlanWeekDates(startDate, week).map((date) => (
+        <View key={date} style={styles.day}>
+          <MemoizedDayPill
+            date={date}
+            progress={getDayProgress(state, date)[0]}
+            isSelected={date === selectedDate}
+            isToday={date === state.today}
+            onSelect={onSelectDate}
           />
-        </CalendarProvider>
-      </View>
-    </WeekSelectionContext>
+        </View>
+      ))}
+    </Row>
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="week-strip"
+      horizontal
+      pagingEnabled
+      showsHorizontalScrollIndicator={false}
+      data={WEEKS}
+      keyExtractor={String}
+      renderItem={({ item }) => renderWeek(item)}
+      getItemLayout={(_, index) => ({ length: pageWidth, offset: pageWidth * index, index })}
+      initialScrollIndex={initialIndex}
+      initialNumToRender={1}
+      onScroll={({ nativeEvent }) => reportVisibleWeek(nativeEvent)}
+      style={styles.strip}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { height: DAY_PILL_HEIGHT, marginHorizontal: -spacing.screen },
-  week: {
-    marginTop: 0,
-    marginBottom: 0,
-    paddingLeft: spacing.screen - 2,
-    paddingRight: spacing.screen - 2,
-  },
-  day: { alignSelf: 'stretch' },
+  strip: { flexGrow: 0, height: DAY_PILL_HEIGHT, marginHorizontal: -spacing.screen },
+  week: { paddingHorizontal: spacing.screen - 2 },
+  day: { flex: 1 },
 });

@@ -9,8 +9,13 @@ import { ListRow } from '@/components/ListRow';
 import { colors } from '@/constants/theme';
 import { addDays } from '@/lib/domain/calendar';
 import { formatDate } from '@/lib/domain/format-date';
-import { getPauseEffects, isLongBreak, type PausePeriod } from '@/lib/domain/plan-changes/pause';
+import type { PausePeriod } from '@/lib/domain/plan-changes/pause';
 import type { PlanState } from '@/lib/domain/plan-changes/plan-state';
+import {
+  getBreakPeriod,
+  getPauseEffects,
+  isLongBreak,
+} from '@/lib/domain/plan-changes/training-break';
 import { getPlanEndDate } from '@/lib/domain/plan/schedule';
 
 interface PauseEffectsProps {
@@ -22,7 +27,8 @@ export function PauseEffects({ state, period }: PauseEffectsProps): ReactElement
   const { t } = useTranslation();
   const { skippedWorkoutIds, easings } = getPauseEffects(state, period);
   const returnDate = formatDate(addDays(period.endDate, 1), 'medium');
-  const easedReturnKey = isLongBreak(period) ? 'longReturn' : 'shortReturn';
+  const isLong = isLongBreak(getBreakPeriod(state, period));
+  const easedReturnKey = isLong ? 'longReturn' : 'shortReturn';
   const endDate = formatDate(getPlanEndDate(state.plan.startDate), 'dayMonth');
   return (
     <ListGroup title={t('plan.pause.effects.title')}>
@@ -42,7 +48,7 @@ export function PauseEffects({ state, period }: PauseEffectsProps): ReactElement
       <ListRow
         icon={Flag}
         title={t('plan.pause.effects.endDate', { date: endDate })}
-        description={isLongBreak(period) ? t('plan.pause.longBreakAdvice') : undefined}
+        description={isLong ? t('plan.pause.longBreakAdvice') : undefined}
       />
     </ListGroup>
   );

@@ -8,14 +8,14 @@ import { Row } from '@/components/Row';
 import { WorkoutRow } from '@/components/WorkoutRow';
 import { WorkoutStatusChip } from '@/components/WorkoutStatusBadge';
 import { colors, spacing } from '@/constants/theme';
-import { describeDistance } from '@/constants/workout-text';
+import { describeDistance, getPhaseName } from '@/constants/workout-text';
 import type { PlanState } from '@/lib/domain/plan-changes/plan-state';
 import { getWeekProgress, summarizeWeek } from '@/lib/domain/plan-changes/plan-summary';
 import { getPlanWeek } from '@/lib/domain/plan/schedule';
 
 import { openWorkout } from '../workout/workout-routes';
 import { ExpandableCard } from './ExpandableCard';
-import { describeWeek } from './plan-text';
+import { describeWeekDates } from './plan-text';
 
 export function PlanWeekCard({ state, week }: { state: PlanState; week: number }): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +38,12 @@ export function PlanWeekCard({ state, week }: { state: PlanState; week: number }
                 {describeDistance(plannedDistanceM)}
               </AppText>
             </Row>
-            <AppText variant="caption">{describeWeek(state.plan, week)}</AppText>
+            <AppText variant="caption">
+              {t('plan.week.datesAndPhase', {
+                dates: describeWeekDates(state.plan, week),
+                phase: getPhaseName(state.plan.phases[week - 1] ?? 'base'),
+              })}
+            </AppText>
           </View>
         </>
       }

@@ -1,5 +1,5 @@
 import { t } from '@/constants/i18n';
-import { describeDistance, getPhaseName, getWorkoutTitle } from '@/constants/workout-text';
+import { describeDistance, getWorkoutTitle } from '@/constants/workout-text';
 import { addDays, DAYS_PER_WEEK } from '@/lib/domain/calendar';
 import { formatDate } from '@/lib/domain/format-date';
 import type { Plan, Workout } from '@/types/plan';
@@ -25,11 +25,7 @@ export function describeDateRange(startDate: CalendarDate, endDate: CalendarDate
   });
 }
 
-/** The week's dates and phase: `11 a 17 de jan. · Base`. */
-export function describeWeek(plan: Plan, week: number): string {
+export function describeWeekDates(plan: Plan, week: number): string {
   const startDate = addDays(plan.startDate, (week - 1) * DAYS_PER_WEEK);
-  return t('plan.week.datesAndPhase', {
-    dates: describeDateRange(startDate, addDays(startDate, DAYS_PER_WEEK - 1)),
-    phase: getPhaseName(plan.phases[week - 1] ?? 'base'),
-  });
+  return describeDateRange(startDate, addDays(startDate, DAYS_PER_WEEK - 1));
 }

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Pause from 'lucide-react-native/icons/pause';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -86,12 +85,7 @@ export function SkipSheet({ state, workout, isVisible, onClose }: WorkoutSheetPr
       <ChangeCheckBanner check={checkWorkoutChange(change, state)} />
       <Button label={t('workout.skip.confirm')} onPress={skipWorkout} />
       {isPauseReason && canPausePlan(state) && (
-        <Button
-          variant="ghost"
-          icon={Pause}
-          label={t('workout.skip.pauseSuggestion')}
-          onPress={openPause}
-        />
+        <Button variant="ghost" label={t('workout.skip.pauseSuggestion')} onPress={openPause} />
       )}
     </BottomSheet>
   );

@@ -12,7 +12,6 @@ import type { WorkoutProgress } from '@/lib/domain/plan/workout-status';
 
 import { MoveSheet } from './MoveSheet';
 import { SkipSheet } from './SkipSheet';
-import { UndoSkipButton } from './UndoSkipButton';
 import { openRun, startWorkout } from './workout-routes';
 
 export interface WorkoutSectionProps {
@@ -59,9 +58,8 @@ function OpenWorkoutActions({ state, progress }: WorkoutSectionProps): ReactElem
 
 export function WorkoutFooter({ state, progress }: WorkoutSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { workout, status, run } = progress;
+  const { run } = progress;
   if (run) return <Button label={t('home.day.openRun')} onPress={() => openRun(run.id)} />;
-  if (status === 'skipped') return <UndoSkipButton state={state} workout={workout} />;
   return <OpenWorkoutActions state={state} progress={progress} />;
 }
 

@@ -12,6 +12,7 @@ import { addDays, DAYS_PER_WEEK } from '@/lib/domain/calendar';
 import { formatDate } from '@/lib/domain/format-date';
 import { canStartWorkout } from '@/lib/domain/plan-changes/workout-change';
 
+import { UndoSkipButton } from './UndoSkipButton';
 import type { WorkoutSectionProps } from './WorkoutFooter';
 import { WorkoutResultStats } from './WorkoutStats';
 
@@ -32,7 +33,12 @@ export function WorkoutOutcome({ state, progress }: WorkoutSectionProps): ReactE
   }
   if (status === 'skipped') {
     const message = t('workout.skipReason', { reason: workout.skipReason ?? '' });
-    return <Banner icon={SkipForward} color={colors.textSecondary} message={message} />;
+    // In the footer, Undo would take the second tap of a double tap on the Skip sheet's button.
+    return (
+      <Banner icon={SkipForward} color={colors.textSecondary} message={message}>
+        <UndoSkipButton state={state} workout={workout} />
+      </Banner>
+    );
   }
   if (status === 'missed') {
     const message = t(canStart ? 'workout.missedThisWeekMessage' : 'workout.missedMessage');

@@ -71,9 +71,11 @@ test('Workout Detail, Move and Skip', async ({ page, app }) => {
 
 test('the pause', async ({ page, app }) => {
   await app.open({ records: createSchedule(), url: '/plan-pause' });
-  for (let dayCount = 3; dayCount < 8; dayCount += 1) await tapButton(page, 'Um dia a mais');
+  await page.getByRole('checkbox', { name: 'terça, 19 de jan.' }).click();
   await app.capture('plan-pause');
-  await tapButton(page, 'Pausar plano');
+  await scrollTo(page, 'O que muda');
+  await app.capture('plan-pause-effects');
+  await tapButton(page, 'Pausar por 8 dias');
   await expect(page.getByRole('button', { name: 'Retomar hoje' })).toBeVisible();
   await app.capture('home-paused');
   await app.navigate('/workout/intervals-2');
@@ -102,6 +104,8 @@ test('the Premium step and the pain card', async ({ page, app }) => {
   await app.capture('home-intensity');
   await tapButton(page, 'Ver o ajuste');
   await app.capture('workout-adjusted');
+  await tapButton(page, /^Desfazer: /);
+  await app.capture('workout-undo-adjustment');
 });
 
 test('a long absence and an edited profile', async ({ page, app }) => {
@@ -142,15 +146,13 @@ test('race day', async ({ page, app }) => {
 
 test('the end of the plan', async ({ page, app }) => {
   const schedule = createSchedule();
-  const run = schedule.workout
-    .slice(2)
-    .map(({ id, date, targetDistanceM }) =>
-      createRunOn(date, {
-        workoutId: id,
-        distanceM: targetDistanceM,
-        movingTimeS: Math.round(targetDistanceM * 0.3652),
-      }),
-    );
+  const run = schedule.workout.slice(2).map(({ id, date, targetDistanceM }) =>
+    createRunOn(date, {
+      workoutId: id,
+      distanceM: targetDistanceM,
+      movingTimeS: Math.round(targetDistanceM * 0.3652),
+    }),
+  );
   await app.open({ records: { ...schedule, run }, now: '2027-03-07T15:00:00Z' });
   await app.capture('home-finished');
   await tapButton(page, 'Ver meu resultado');

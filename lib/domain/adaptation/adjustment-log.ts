@@ -1,6 +1,8 @@
 import { clampValue } from '@/lib/domain/math';
 import type { PlanState } from '@/lib/domain/plan-changes/plan-state';
 import { createEasyVersion } from '@/lib/domain/plan/easy-version';
+import { isEffortBased } from '@/lib/domain/plan/effort';
+import { WALK_PACE_MIN_SEC } from '@/lib/domain/plan/segments';
 import type { Adjustment, AdjustmentMarker, Easing, WorkoutAdjustment } from '@/types/adaptation';
 import type { Workout } from '@/types/plan';
 
@@ -71,15 +73,31 @@ export function stepIntensityFactor(factor: number, direction: 'down' | 'up'): n
   return clampValue(Math.round(factor * 100) + (direction === 'up' ? step : -step), min, max) / 100;
 }
 
-/**
- * Derives the workout from its original and the adjustments in force. Easings never compound (the
- * lowest ratio applies), and the result does not depend on what is stored, so it is idempotent.
- */
+/** A run/walk is run by effort, so it has no paces to slow. */
+function slowPaces(workout: Workout, paceRatio: number): Workout {
+  if (isEffortBased(workout)) return workout;
+  const segments = workout.segments.map((segment) => ({
+    ...segment,
+    // From WALK_PACE_MIN_SEC on, the segment would be read as a walk.
+    paceMinSec: Math.min(Math.round(segment.paceMinSec * paceRatio), WALK_PACE_MIN_SEC - 1),
+    paceMaxSec: Math.round(segment.paceMaxSec * paceRatio),
+  }));
+  return { ...workout, segments };
+}
+
+/** Easings never compound: the lowest volume and the slowest pace apply. */
+function applyEasings(original: Workout, easings: readonly Easing[]): Workout {
+  const volumeRatio = Math.min(...easings.map((easing) => easing.volumeRatio));
+  const paceRatio = Math.max(...easings.map((easing) => easing.paceRatio ?? 1));
+  return slowPaces(createEasyVersion(original, volumeRatio), paceRatio);
+}
+
+/** Derives the workout from its original and the adjustments in force, so it is idempotent. */
 export function getAdjustedWorkout(state: PlanState, workout: Workout): Workout {
   const adjustments = getWorkoutAdjustments(state, workout.id);
   const original = getOriginalWorkout(state, workout);
-  const volumeRatios = getEasings(adjustments, workout.id).map((easing) => easing.volumeRatio);
-  if (volumeRatios.length > 0) return createEasyVersion(original, Math.min(...volumeRatios));
+  const easings = getEasings(adjustments, workout.id);
+  if (easings.length > 0) return applyEasings(original, easings);
   const intensityFactor = adjustments
     .filter((adjustment) => adjustment.kind === 'intensity')
     .reduce((factor, { direction }) => stepIntensityFactor(factor, direction), 1);
@@ -90,7 +108,12 @@ function serializeTargets(workout: Workout): string {
   return JSON.stringify([
     workout.type,
     workout.intensityFactor,
-    workout.segments.map((segment) => [segment.durationS, segment.distanceM, segment.repeat]),
+    workout.segments.map(({ durationS, distanceM, repeat, paceMaxSec }) => [
+      durationS,
+      distanceM,
+      repeat,
+      paceMaxSec,
+    ]),
   ]);
 }
 

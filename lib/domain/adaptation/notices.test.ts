@@ -77,6 +77,20 @@ describe('pain', () => {
     expect(getEasedIds(findNotices({ runs }))).toEqual(['intervals-1', 'long-1', 'easy-2']);
   });
 
+  test('is reported again when it continues after an easy week was accepted', () => {
+    const [{ proposal }] = findNotices({ runs });
+    const thirdRun = createRunOn('2027-01-14', { painAreas: ['knee'] });
+    const adjustments = [createAdjustment(proposal)];
+    expect(getKinds({ runs: [...runs, thirdRun], adjustments, today: '2027-01-14' })).toEqual([
+      'pain',
+    ]);
+  });
+
+  test('is not reported once its easy week is accepted', () => {
+    const [{ proposal }] = findNotices({ runs });
+    expect(getKinds({ runs, adjustments: [createAdjustment(proposal)] })).toEqual([]);
+  });
+
   test('is still reported when the same runs lowered the intensity', () => {
     const adjustments = [createIntensityStep({ runIds: runs.map(({ id }) => id) })];
     expect(getKinds({ runs, adjustments })).toEqual(['pain', 'intensity']);

@@ -1,6 +1,7 @@
 import { countDaysBetween, toCalendarDate } from '@/lib/domain/calendar';
-import { findAbsence, findPauseOn, type PausePeriod } from '@/lib/domain/plan-changes/pause';
+import { findPauseOn, type PausePeriod } from '@/lib/domain/plan-changes/pause';
 import { isPlanFinished, type PlanState } from '@/lib/domain/plan-changes/plan-state';
+import { findAbsence } from '@/lib/domain/plan-changes/training-break';
 import type { EasingAdjustment, IntensityAdjustment } from '@/types/adaptation';
 import type { Workout } from '@/types/plan';
 import {
@@ -35,7 +36,8 @@ function findPainNotice(state: PlanState): Notice | null {
   const streak = findPainStreak(state);
   if (!streak) return null;
   const proposal = proposeEasyWeek(state, streak);
-  return { id: proposal.id, kind: 'pain', areas: streak.areas, proposal };
+  const isAccepted = state.adjustments.some(({ id }) => id === proposal.id);
+  return isAccepted ? null : { id: proposal.id, kind: 'pain', areas: streak.areas, proposal };
 }
 
 /** Premium runners see it only when no automatic step is possible. */

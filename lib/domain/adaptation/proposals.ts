@@ -73,7 +73,7 @@ export function proposeEasyWeek(state: PlanState, streak: RunStreak): Proposal<E
     id: `pain-${streak.lastRunId}`,
     kind: 'easing',
     reason: 'pain',
-    runIds: getRunIds(streak),
+    runIds: [],
     easings: getUpcomingWorkouts(state)
       .filter((workout) => !workout.isRace && workout.date <= endDate)
       .map((workout) => ({

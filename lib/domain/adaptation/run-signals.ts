@@ -4,7 +4,6 @@ import { isEffortBased } from '@/lib/domain/plan/effort';
 import { isHardWorkout } from '@/lib/domain/plan/segments';
 import { getCompletionRatio } from '@/lib/domain/plan/workout-status';
 import { getSegmentVerdict } from '@/lib/domain/runs/segment-results';
-import type { Adjustment } from '@/types/adaptation';
 import type { Workout } from '@/types/plan';
 import type { BodyArea } from '@/types/profile';
 import type { Run } from '@/types/run';
@@ -18,31 +17,28 @@ const STREAK_LENGTHS = { strained: 2, onTarget: 3, pain: 2 };
 /** A streak whose last run is older than this no longer describes the runner. */
 export const MAX_SIGNAL_AGE_DAYS = 7;
 
-type Signal = 'effort' | 'pain';
-
 /** Consecutive rated runs, oldest first. `lastRunId` makes the ids of what follows deterministic. */
 export interface RunStreak {
   runs: Run[];
   lastRunId: string;
 }
 
-function getCountedRunIds(adjustment: Adjustment, signal: Signal): string[] {
-  if (!('runIds' in adjustment)) return [];
-  const isPain = adjustment.kind === 'easing' && adjustment.reason === 'pain';
-  return isPain === (signal === 'pain') ? adjustment.runIds : [];
-}
-
 function isRated(run: Run): boolean {
   return run.rpe !== null || run.fatigue !== null || run.painAreas.length > 0;
 }
 
-/** The latest `runCount` rated runs, unless one of them has caused an adjustment already. */
-function findLatestRuns(state: PlanState, signal: Signal, runCount: number): RunStreak | null {
+function findLatestRuns(state: PlanState, runCount: number): RunStreak | null {
   const runs = state.runs.filter((run) => isRated(run) && !run.isRace).slice(-runCount);
   const lastRun = runs[runCount - 1];
   if (!lastRun || countDaysBetween(lastRun.date, state.today) > MAX_SIGNAL_AGE_DAYS) return null;
-  const countedIds = state.adjustments.flatMap((item) => getCountedRunIds(item, signal));
-  return runs.some((run) => countedIds.includes(run.id)) ? null : { runs, lastRunId: lastRun.id };
+  return { runs, lastRunId: lastRun.id };
+}
+
+/** True when the run has caused an effort adjustment, after which the count restarts. */
+function isCounted(state: PlanState, run: Run): boolean {
+  return state.adjustments.some(
+    (adjustment) => 'runIds' in adjustment && adjustment.runIds.includes(run.id),
+  );
 }
 
 function isStrained(run: Run): boolean {
@@ -77,17 +73,20 @@ function isOnTarget(state: PlanState, run: Run): boolean {
 }
 
 export function findStrainedStreak(state: PlanState): RunStreak | null {
-  const streak = findLatestRuns(state, 'effort', STREAK_LENGTHS.strained);
-  return streak?.runs.every(isStrained) ? streak : null;
+  const streak = findLatestRuns(state, STREAK_LENGTHS.strained);
+  return streak?.runs.every((run) => isStrained(run) && !isCounted(state, run)) ? streak : null;
 }
 
 export function findOnTargetStreak(state: PlanState): RunStreak | null {
-  const streak = findLatestRuns(state, 'effort', STREAK_LENGTHS.onTarget);
-  return streak?.runs.every((run) => isOnTarget(state, run)) ? streak : null;
+  const streak = findLatestRuns(state, STREAK_LENGTHS.onTarget);
+  return streak?.runs.every((run) => isOnTarget(state, run) && !isCounted(state, run))
+    ? streak
+    : null;
 }
 
+/** Unlike the effort streaks, it never restarts: pain that continues is reported again. */
 export function findPainStreak(state: PlanState): (RunStreak & { areas: BodyArea[] }) | null {
-  const streak = findLatestRuns(state, 'pain', STREAK_LENGTHS.pain);
+  const streak = findLatestRuns(state, STREAK_LENGTHS.pain);
   const areas = streak?.runs[0]?.painAreas.filter((area) =>
     streak.runs.every((run) => run.painAreas.includes(area)),
   );

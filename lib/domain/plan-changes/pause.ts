@@ -1,34 +1,28 @@
-import { getActiveAdjustments, getOriginalWorkout } from '@/lib/domain/adaptation/adjustment-log';
+import { getActiveAdjustments } from '@/lib/domain/adaptation/adjustment-log';
 import { addDays, countDaysBetween } from '@/lib/domain/calendar';
-import { getTotalDistanceM, isHardWorkout } from '@/lib/domain/plan/segments';
-import type { Easing, Pause } from '@/types/adaptation';
-import type { Workout } from '@/types/plan';
+import type { Pause } from '@/types/adaptation';
 import type { CalendarDate } from '@/types/primitives';
 
 import { isPlanFinished, type PlanState } from './plan-state';
 
-/** From this many days off, fitness has dropped enough to need a reduced return. */
-const LONG_BREAK_DAY_COUNT = 6;
 const DEFAULT_PAUSE_DAY_COUNT = 3;
 const MAX_PAUSE_DAY_COUNT = 28;
-const RETURN_VOLUME_RATIOS = { firstHalf: 0.5, secondHalf: 0.75 };
-const MAX_LONGEST_RUN_GROWTH = 1.1;
 
 export type PausePeriod = Pick<Pause, 'startDate' | 'endDate'>;
+
+export function getLaterDate(a: CalendarDate, b: CalendarDate): CalendarDate {
+  return a > b ? a : b;
+}
 
 export function countPauseDays({ startDate, endDate }: PausePeriod): number {
   return countDaysBetween(startDate, endDate) + 1;
 }
 
-export function isLongBreak(period: PausePeriod): boolean {
-  return countPauseDays(period) >= LONG_BREAK_DAY_COUNT;
-}
-
-function isInPeriod(period: PausePeriod, date: CalendarDate): boolean {
+export function isInPeriod(period: PausePeriod, date: CalendarDate): boolean {
   return date >= period.startDate && date <= period.endDate;
 }
 
-function getPauses(state: PlanState): Pause[] {
+export function getPauses(state: PlanState): Pause[] {
   return getActiveAdjustments(state.adjustments).filter(
     (adjustment) => adjustment.kind === 'pause',
   );
@@ -43,70 +37,54 @@ export function findOpenPause(state: PlanState): Pause | undefined {
   return getPauses(state).find((pause) => pause.endDate >= state.today);
 }
 
-/** A pause lies inside the plan, after any earlier pause and before the plan's last workout. */
-export function isValidPause(state: PlanState, period: PausePeriod): boolean {
+/** A pause lies inside the plan, after any pause that has ended and before the last workout. */
+function getPausablePeriod(state: PlanState): PausePeriod {
+  const startDate = getPauses(state)
+    .filter(({ endDate }) => endDate < state.today)
+    .map(({ endDate }) => addDays(endDate, 1))
+    .reduce(getLaterDate, state.plan.startDate);
   const lastWorkoutDate = state.progress.at(-1)?.workout.date ?? state.plan.startDate;
-  const dayCount = countPauseDays(period);
-  return (
-    dayCount >= 1 &&
-    dayCount <= MAX_PAUSE_DAY_COUNT &&
-    period.startDate >= state.plan.startDate &&
-    period.endDate < lastWorkoutDate &&
-    getPauses(state).every(({ endDate }) => endDate >= state.today || endDate < period.startDate)
-  );
+  return { startDate, endDate: addDays(lastWorkoutDate, -1) };
+}
+
+function limitDayCount({ startDate, endDate }: PausePeriod, maxDayCount: number): PausePeriod {
+  const maxEndDate = addDays(startDate, maxDayCount - 1);
+  return { startDate, endDate: endDate < maxEndDate ? endDate : maxEndDate };
+}
+
+/** The dates to which `boundary` of `period` can be set. */
+export function getSelectablePeriod(
+  state: PlanState,
+  period: PausePeriod,
+  boundary: keyof PausePeriod,
+): PausePeriod {
+  const pausablePeriod = getPausablePeriod(state);
+  return boundary === 'startDate'
+    ? pausablePeriod
+    : limitDayCount({ ...pausablePeriod, startDate: period.startDate }, MAX_PAUSE_DAY_COUNT);
+}
+
+/** A new start moves the end only as far as needed to keep 1 to MAX_PAUSE_DAY_COUNT days. */
+export function setPeriodBoundary(
+  period: PausePeriod,
+  boundary: keyof PausePeriod,
+  date: CalendarDate,
+): PausePeriod {
+  if (boundary === 'endDate') return { startDate: period.startDate, endDate: date };
+  const endDate = getLaterDate(date, period.endDate);
+  return limitDayCount({ startDate: date, endDate }, MAX_PAUSE_DAY_COUNT);
 }
 
 /** A few days from today, or as many as fit. Null when the plan cannot be paused any more. */
 export function getDefaultPausePeriod(state: PlanState): PausePeriod | null {
-  if (isPlanFinished(state)) return null;
-  const startDate = state.today > state.plan.startDate ? state.today : state.plan.startDate;
-  for (let dayCount = DEFAULT_PAUSE_DAY_COUNT; dayCount >= 1; dayCount -= 1) {
-    const period = { startDate, endDate: addDays(startDate, dayCount - 1) };
-    if (isValidPause(state, period)) return period;
-  }
-  return null;
+  const startDate = getLaterDate(state.today, state.plan.startDate);
+  const { endDate } = getPausablePeriod(state);
+  if (isPlanFinished(state) || endDate < startDate) return null;
+  return limitDayCount({ startDate, endDate }, DEFAULT_PAUSE_DAY_COUNT);
 }
 
 export function canPausePlan(state: PlanState): boolean {
   return getDefaultPausePeriod(state) !== null;
-}
-
-/** The return lasts as many days as the break. */
-function getReturnVolumeRatio(period: PausePeriod, date: CalendarDate): number {
-  const elapsedRatio = countDaysBetween(period.endDate, date) / countPauseDays(period);
-  if (elapsedRatio > 1) return 1;
-  return elapsedRatio <= 0.5 ? RETURN_VOLUME_RATIOS.firstHalf : RETURN_VOLUME_RATIOS.secondHalf;
-}
-
-/** After the return, long runs still grow by at most 10% over the longest earlier workout. */
-function getLongBreakEasings(state: PlanState, period: PausePeriod, workouts: Workout[]): Easing[] {
-  const earlierDistancesM = state.progress
-    .filter(({ status }) => status === 'done' || status === 'planned')
-    .filter(({ workout }) => workout.date < period.startDate)
-    .map(({ workout }) => getTotalDistanceM(workout.segments));
-  let longestM = Math.max(0, ...earlierDistancesM);
-  const easings: Easing[] = [];
-  for (const original of workouts) {
-    const distanceM = getTotalDistanceM(original.segments);
-    const isCapped = original.type === 'long' && longestM > 0;
-    const growthRatio = isCapped ? (longestM * MAX_LONGEST_RUN_GROWTH) / distanceM : 1;
-    const volumeRatio = Math.min(getReturnVolumeRatio(period, original.date), growthRatio);
-    if (volumeRatio < 1) easings.push({ original, volumeRatio });
-    longestM = Math.max(longestM, distanceM * volumeRatio);
-  }
-  return easings;
-}
-
-function getReturnEasings(state: PlanState, period: PausePeriod): Easing[] {
-  const workouts = state.progress
-    .filter(({ status, workout }) => status === 'planned' && workout.date > period.endDate)
-    .filter(({ workout }) => !workout.isRace)
-    .map(({ workout }) => getOriginalWorkout(state, workout));
-  if (isLongBreak(period)) {
-    return getLongBreakEasings(state, period, workouts);
-  }
-  const [first] = workouts;
-  return first && isHardWorkout(first) ? [{ original: first, volumeRatio: 1 }] : [];
 }
 
 /** `state` with the workouts that `pause` skipped planned again, for replacing or removing it. */
@@ -120,33 +98,4 @@ export function withoutPause(state: PlanState, pause: Pause): PlanState {
     return { ...item, workout, status };
   });
   return { ...state, progress };
-}
-
-/** What a pause over `period` does: nothing is made up, and the plan's end date stays. */
-export function getPauseEffects(
-  state: PlanState,
-  period: PausePeriod,
-): Pick<Pause, 'skippedWorkoutIds' | 'easings'> {
-  const skippedWorkoutIds = state.progress
-    .filter(({ status }) => status === 'planned' || status === 'missed')
-    .filter(({ workout }) => isInPeriod(period, workout.date))
-    .map(({ workout }) => workout.id);
-  return { skippedWorkoutIds, easings: getReturnEasings(state, period) };
-}
-
-/** The days since the last run or pause, when they are a long break that holds a workout. */
-export function findAbsence(state: PlanState): PausePeriod | null {
-  const activityDates = [
-    addDays(state.plan.startDate, -1),
-    ...state.runs.map((run) => run.date),
-    ...getPauses(state)
-      .filter((pause) => pause.startDate <= state.today)
-      .map((pause) => pause.endDate),
-  ];
-  const lastActivityDate = activityDates.reduce((a, b) => (a > b ? a : b));
-  const period = { startDate: addDays(lastActivityDate, 1), endDate: addDays(state.today, -1) };
-  const hasUnrunWorkout = state.progress.some(
-    ({ status, workout }) => status !== 'done' && isInPeriod(period, workout.date),
-  );
-  return hasUnrunWorkout && isLongBreak(period) ? period : null;
 }
