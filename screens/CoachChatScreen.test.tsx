@@ -94,7 +94,7 @@ describe('sending', () => {
 describe('typed text', () => {
   it.each([
     ['empty', '  ', 'Escreva sua pergunta antes de enviar.'],
-    ['oversized', 'a'.repeat(1200), 'A mensagem tem 1.200 caracteres. O limite é 1.000.'],
+    ['oversized', 'a'.repeat(1200), 'Longa demais: 1.200 de 1.000 caracteres.'],
   ])('is kept, with an error, when it is %s', async (_, text, error) => {
     const { user } = await openChat();
     await sendText(user, text);
@@ -107,6 +107,14 @@ describe('typed text', () => {
     await sendText(user, 'Posso correr?');
     expect(await screen.findByText(/sem espaço/)).toBeOnTheScreen();
     expect(getField().props.value).toBe('Posso correr?');
+  });
+
+  it('is kept when an oversized message is answered as an emergency', async () => {
+    const text = `${'a '.repeat(600)}desmaiei`;
+    const { user } = await openChat();
+    await sendText(user, text);
+    await screen.findByText('Pare agora e peça ajuda');
+    expect(getField().props.value).toBe(text);
   });
 
   it('is kept after leaving the screen', async () => {

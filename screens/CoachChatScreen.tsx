@@ -7,6 +7,7 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Screen } from '@/components/Screen';
 import { useConsent } from '@/hooks/use-records';
 import { isEmergencyMessage } from '@/lib/domain/chat/emergency';
+import { validateQuestion } from '@/lib/domain/chat/thread';
 import { sendQuestion } from '@/lib/stores/chat-actions';
 import { useChatDeliveryStore } from '@/lib/stores/chat-delivery';
 import { selectThread } from '@/lib/stores/chat-messages';
@@ -40,7 +41,8 @@ export function CoachChatScreen(): ReactElement {
   const storeQuestion = async (text: string): Promise<void> => {
     try {
       await sendQuestion(text);
-      if (text === draft) setDraft('');
+      // An emergency is accepted at any length but stored truncated, so the field keeps it whole.
+      if (text === draft && validateQuestion(text) === null) setDraft('');
     } catch (error) {
       // A full disk must not withhold the emergency reply.
       if (!isEmergencyMessage(text)) throw error;

@@ -1,31 +1,31 @@
-import { router } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AiConsentSheet } from '@/components/AiConsentSheet';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow, SwitchRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { showSuccessToast } from '@/components/toast';
 import { colors } from '@/constants/theme';
 import { toCalendarDate } from '@/lib/domain/calendar';
 import { formatDate } from '@/lib/domain/format-date';
-import { withdrawHealthConsent } from '@/lib/stores/profile-actions';
 import { useRecordStore } from '@/lib/stores/record-store';
 import { recordConsent } from '@/lib/stores/settings-actions';
 import { SINGLETON_ID } from '@/types/records';
 import type { ConsentKind } from '@/types/settings';
 
+import { WithdrawalSheet } from './profile/WithdrawalSheet';
+
 export function ConsentScreen(): ReactElement {
   const { t } = useTranslation();
   const consent = useRecordStore((state) => state.records.consent.get(SINGLETON_ID));
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'ai' | 'withdrawal' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   const describeGrant = (kind: ConsentKind): string | undefined => {
     const decision = consent?.[kind];
@@ -34,11 +34,15 @@ export function ConsentScreen(): ReactElement {
     return t('profile.privacy.grantedOn', { date });
   };
 
-  const handleWithdraw = async (): Promise<void> => {
-    await withdrawHealthConsent();
-    setIsConfirming(false);
-    showSuccessToast(t('profile.privacy.withdrawn'));
-    router.dismissTo('/');
+  const saveAiConsent = async (isGranted: boolean): Promise<void> => {
+    await recordConsent('ai', isGranted);
+    closeSheet();
+  };
+
+  // Granting goes through the sheet that says what is sent.
+  const handleAiSwitch = async (isOn: boolean): Promise<void> => {
+    if (isOn) setOpenSheet('ai');
+    else await saveAiConsent(false);
   };
 
   return (
@@ -50,9 +54,10 @@ export function ConsentScreen(): ReactElement {
           title={t('profile.privacy.ai')}
           description={t('profile.privacy.aiDescription')}
           isOn={consent?.ai?.isGranted ?? false}
-          onChange={(isGranted) => recordConsent('ai', isGranted)}
+          onChange={handleAiSwitch}
         />
       </ListGroup>
+      <AppText variant="caption">{t('profile.privacy.aiNote')}</AppText>
       <ListGroup title={t('profile.privacy.healthTitle')}>
         <ListRow
           icon={HeartPulse}
@@ -70,17 +75,14 @@ export function ConsentScreen(): ReactElement {
       <Button
         variant="danger"
         label={t('profile.privacy.withdraw')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setOpenSheet('withdrawal')}
       />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        isDestructive
-        title={t('profile.privacy.withdrawTitle')}
-        message={t('profile.privacy.withdrawMessage')}
-        confirmLabel={t('profile.privacy.withdrawConfirm')}
-        onConfirm={handleWithdraw}
-        onClose={() => setIsConfirming(false)}
+      <AiConsentSheet
+        isVisible={openSheet === 'ai'}
+        onDecide={saveAiConsent}
+        onClose={closeSheet}
       />
+      {openSheet === 'withdrawal' && <WithdrawalSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { Redirect, router } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -13,23 +13,21 @@ import { showSuccessToast } from '@/components/toast';
 import { spacing } from '@/constants/theme';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useDisplayName, useProfile } from '@/hooks/use-records';
-import { EMPTY_ANSWERS, toQuizAnswers } from '@/lib/domain/quiz/answers';
+import { toQuizAnswers } from '@/lib/domain/quiz/answers';
 import { findAnswerErrors, findFirstInvalidStep } from '@/lib/domain/quiz/validation';
 import { useDeviceStore } from '@/lib/stores/device-store';
 import { saveProfile } from '@/lib/stores/profile-actions';
+import type { Profile } from '@/types/profile';
 import { QUIZ_STEPS, type QuizStep } from '@/types/quiz';
 
 import { StepToggle } from './profile/StepToggle';
 import { StepFields } from './quiz/StepFields';
 
-export function EditProfileScreen(): ReactElement {
+function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
-  const profile = useProfile();
   const displayName = useDisplayName();
   const today = useDeviceStore((state) => state.today);
-  const [savedAnswers, setSavedAnswers] = useState(
-    profile ? toQuizAnswers(profile, displayName) : EMPTY_ANSWERS,
-  );
+  const [savedAnswers, setSavedAnswers] = useState(toQuizAnswers(profile, displayName));
   const [answers, setAnswers] = useState(savedAnswers);
   const [expandedStep, setExpandedStep] = useState<QuizStep>();
   const [areErrorsShown, setAreErrorsShown] = useState(false);
@@ -37,11 +35,25 @@ export function EditProfileScreen(): ReactElement {
   const hasChanges = JSON.stringify(answers) !== JSON.stringify(savedAnswers);
   const leaveGuard = useLeaveGuard(hasChanges);
   const context = { today, savedRaceDate: savedAnswers.raceDate };
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollTargetRef = useRef<QuizStep>(undefined);
+
+  const expandStep = (step: QuizStep | undefined): void => {
+    scrollTargetRef.current = step;
+    setExpandedStep(step);
+  };
+
+  // A step's offset is known only once it has expanded and the previous one has collapsed.
+  const handleStepLayout = (step: QuizStep, { nativeEvent }: LayoutChangeEvent): void => {
+    if (step !== scrollTargetRef.current) return;
+    scrollTargetRef.current = undefined;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - spacing.sm, animated: false });
+  };
 
   const handleSave = async (): Promise<void> => {
     Keyboard.dismiss();
     const invalidStep = findFirstInvalidStep(answers, context);
-    setExpandedStep(invalidStep);
+    expandStep(invalidStep);
     setAreErrorsShown(invalidStep !== undefined);
     if (invalidStep) return;
     const { isTrainingChanged } = await saveProfile(answers);
@@ -52,6 +64,7 @@ export function EditProfileScreen(): ReactElement {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader title={t('profile.editor.title')} />}
       footer={<Button label={t('common.save')} isDisabled={!hasChanges} onPress={handleSave} />}
     >
@@ -59,13 +72,13 @@ export function EditProfileScreen(): ReactElement {
         const shownErrors = areErrorsShown ? findAnswerErrors(step, answers, context) : [];
         const isExpanded = step === expandedStep;
         return (
-          <View key={step}>
+          <View key={step} onLayout={(event) => handleStepLayout(step, event)}>
             <StepToggle
               step={step}
               answers={answers}
               isExpanded={isExpanded}
               hasErrors={shownErrors.length > 0}
-              onPress={() => setExpandedStep(isExpanded ? undefined : step)}
+              onPress={() => expandStep(isExpanded ? undefined : step)}
             />
             {isExpanded && (
               <FadeIn style={styles.fields}>
@@ -107,6 +120,12 @@ export function EditProfileScreen(): ReactElement {
       />
     </Screen>
   );
+}
+
+/** A withdrawal on another phone can delete the profile, and saving must not restore it. */
+export function EditProfileScreen(): ReactElement {
+  const profile = useProfile();
+  return profile ? <ProfileEditor profile={profile} /> : <Redirect href="/quiz" />;
 }
 
 const styles = StyleSheet.create({

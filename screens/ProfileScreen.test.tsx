@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getRecords } from '@/lib/stores/record-store';
-import { createProfile, createRun, createWorkout } from '@/tests/support/records';
+import { getRecords, saveRecord } from '@/lib/stores/record-store';
+import { createSettings, WITHDRAWN_CONSENT } from '@/tests/support/coach-records';
+import { createProfile, createRun } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
 
 const USER = {
@@ -12,10 +13,11 @@ const USER = {
   locale: 'pt-BR',
 };
 
-async function renderProfile(records = {}) {
+async function renderProfile(records = {}, settings = {}) {
   const { user } = await renderApp({
     url: '/profile',
     records: { user: USER, profile: createProfile(), ...records },
+    settings,
   });
   const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
   return { user, pressButton };
@@ -43,6 +45,21 @@ it.each([
   await waitFor(() => expect(getRecords().settings.get('current')?.[setting]).toBe(false));
 });
 
+it.each([
+  ['Às 07:00, nos dias de treino', { notificationAccess: 'granted' }],
+  ['Falta permitir as notificações', { notificationAccess: 'denied' }],
+  ['Sincronização ligada', { healthAccess: 'granted' }],
+  ['Sem acesso neste celular', { healthAccess: 'denied' }],
+])('shows "%s" for a switch that is on, with %j', async (status, devSettings) => {
+  await renderProfile({ settings: createSettings({ healthSync: true }) }, devSettings);
+  expect(await screen.findByText(status)).toBeOnTheScreen();
+});
+
+it('offers support to a runner with no profile', async () => {
+  await renderApp({ url: '/settings/account' });
+  expect(await screen.findByRole('button', { name: 'Suporte' })).toBeOnTheScreen();
+});
+
 describe('profile editor', () => {
   it('offers a new plan after a training answer changes', async () => {
     const pressButton = await editField('Peso', '68,5');
@@ -62,30 +79,15 @@ describe('profile editor', () => {
     expect(getRecords().profile.get('current').weightKg).toBe(70);
   });
 
+  it('gives way to the quiz when another phone withdraws the health consent', async () => {
+    await editField('Peso', '68,5');
+    await act(() => saveRecord('consent', 'current', WITHDRAWN_CONSENT));
+    expect(await screen.findByText('Quanto você corre hoje?')).toBeOnTheScreen();
+  });
+
   it('asks before discarding changes', async () => {
     const pressButton = await editField('Peso', '68,5');
     await pressButton('Voltar');
     expect(await screen.findByText('Sair sem salvar?')).toBeOnTheScreen();
-  });
-});
-
-describe('withdrawing the health consent', () => {
-  async function withdrawConsent() {
-    const { pressButton } = await renderProfile({ run: [createRun()], workout: [createWorkout()] });
-    await pressButton(/Consentimentos/);
-    await pressButton('Retirar autorização');
-    await pressButton('Retirar e apagar meus dados');
-    await screen.findByText('Seus dados de saúde foram apagados');
-  }
-
-  it('deletes the health records', async () => {
-    await withdrawConsent();
-    const { profile, run, workout } = getRecords();
-    expect([profile.size, run.size, workout.size]).toEqual([0, 0, 0]);
-  });
-
-  it('returns to the quiz', async () => {
-    await withdrawConsent();
-    expect(await screen.findByText('Quanto você corre hoje?')).toBeOnTheScreen();
   });
 });

@@ -20,6 +20,9 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { useProfile, useSettings } from '@/hooks/use-records';
+import { canReadHealth, canWriteHealth } from '@/lib/domain/health/health-access';
+import { useHealthStore } from '@/lib/stores/health-sync';
+import { useReminderStore } from '@/lib/stores/reminder-scheduling';
 import { updateSettings } from '@/lib/stores/settings-actions';
 
 import { AccountSection } from './account/AccountSection';
@@ -59,47 +62,67 @@ function TrainingSection(): ReactElement {
   );
 }
 
-function SettingsSections(): ReactElement {
+function RunningSection(): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   return (
-    <>
-      <ListGroup title={t('profile.running.title')}>
-        <SwitchRow
-          icon={Volume2}
-          title={t('profile.running.audioCues')}
-          description={t('profile.running.audioCuesDescription')}
-          isOn={settings.audioCues}
-          onChange={(audioCues) => updateSettings({ audioCues })}
-        />
-        <SwitchRow
-          icon={CirclePause}
-          title={t('profile.running.autoPause')}
-          description={t('profile.running.autoPauseDescription')}
-          isOn={settings.autoPause}
-          onChange={(autoPause) => updateSettings({ autoPause })}
-        />
-        <ListRow
-          icon={Ruler}
-          title={t('profile.running.units')}
-          value={t('profile.running.unitsValue')}
-        />
-      </ListGroup>
-      <ListGroup title={t('profile.phone.title')}>
-        <ListRow
-          icon={Bell}
-          title={t('profile.phone.reminders')}
-          value={settings.remindersEnabled ? settings.reminderTime : t('profile.phone.off')}
-          onPress={() => router.navigate('/settings/reminders')}
-        />
-        <ListRow
-          icon={HeartPulse}
-          title={t('profile.phone.health')}
-          value={t(settings.healthSync ? 'profile.phone.on' : 'profile.phone.off')}
-          onPress={() => router.navigate('/settings/health')}
-        />
-      </ListGroup>
-    </>
+    <ListGroup title={t('profile.running.title')}>
+      <SwitchRow
+        icon={Volume2}
+        title={t('profile.running.audioCues')}
+        description={t('profile.running.audioCuesDescription')}
+        isOn={settings.audioCues}
+        onChange={(audioCues) => updateSettings({ audioCues })}
+      />
+      <SwitchRow
+        icon={CirclePause}
+        title={t('profile.running.autoPause')}
+        description={t('profile.running.autoPauseDescription')}
+        isOn={settings.autoPause}
+        onChange={(autoPause) => updateSettings({ autoPause })}
+      />
+      <ListRow
+        icon={Ruler}
+        title={t('profile.running.units')}
+        value={t('profile.running.unitsValue')}
+      />
+    </ListGroup>
+  );
+}
+
+function getFeatureStatus(isEnabled: boolean, isBlocked: boolean): 'on' | 'off' | 'blocked' {
+  if (!isEnabled) return 'off';
+  return isBlocked ? 'blocked' : 'on';
+}
+
+/** The switches are synced, but each phone grants its own permissions. */
+function PhoneSection(): ReactElement {
+  const { t } = useTranslation();
+  const { remindersEnabled, reminderTime, healthSync } = useSettings();
+  const reminderStatus = useReminderStore(({ permission }) =>
+    getFeatureStatus(remindersEnabled, permission !== null && permission !== 'granted'),
+  );
+  const healthStatus = useHealthStore(({ access }) =>
+    getFeatureStatus(
+      healthSync,
+      access !== null && !canReadHealth(access) && !canWriteHealth(access),
+    ),
+  );
+  return (
+    <ListGroup title={t('profile.phone.title')}>
+      <ListRow
+        icon={Bell}
+        title={t('reminders.title')}
+        description={t(`profile.phone.reminders.${reminderStatus}`, { time: reminderTime })}
+        onPress={() => router.navigate('/settings/reminders')}
+      />
+      <ListRow
+        icon={HeartPulse}
+        title={t('health.title')}
+        description={t(`profile.phone.health.${healthStatus}`)}
+        onPress={() => router.navigate('/settings/health')}
+      />
+    </ListGroup>
   );
 }
 
@@ -110,7 +133,8 @@ export function ProfileScreen(): ReactElement {
       <ProfileSummary />
       <SubscriptionSection />
       <TrainingSection />
-      <SettingsSections />
+      <RunningSection />
+      <PhoneSection />
       <ListGroup title={t('profile.about.title')}>
         <ListRow
           icon={ShieldCheck}

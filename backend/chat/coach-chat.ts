@@ -23,7 +23,8 @@ const MODEL_TIMEOUT_MS = 25_000;
 const MAX_OUTPUT_TOKENS = 1000;
 /** Longer than a request can last, so only the lock of a crashed request expires. */
 const LOCK_DURATION_MS = 60_000;
-const REPLY_RETENTION_MS = 7 * MS_PER_DAY;
+/** A reply is kept only to answer a resend, and it can describe the runner's health. */
+const REPLY_RETENTION_MS = MS_PER_DAY;
 
 /** A document with no reply is the lock of the request that is producing it. */
 const replyDocumentSchema = z.object({

@@ -23,7 +23,7 @@ export const chat = {
     send: 'Enviar',
     errors: {
       empty: 'Escreva sua pergunta antes de enviar.',
-      tooLong: 'A mensagem tem {{length}} caracteres. O limite é {{maxLength}}.',
+      tooLong: 'Longa demais: {{length}} de {{maxLength}} caracteres.',
     },
   },
   suggestions: {

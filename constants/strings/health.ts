@@ -1,5 +1,5 @@
 export const health = {
-  title: 'Dados de saúde',
+  title: 'App de saúde',
   providers: { healthKit: 'Saúde da Apple', healthConnect: 'Conexão Saúde' },
   headline: 'Todas as corridas em um só lugar',
   pitch:
@@ -7,7 +7,7 @@ export const health = {
   switchTitle: 'Sincronizar corridas',
   switchDescription: 'Com o {{provider}}',
   permissions: 'Permissões',
-  write: { title: 'Enviar corridas', description: 'Tempo, distância e calorias, sem o trajeto' },
+  write: { title: 'Enviar corridas', description: 'Tempo, distância e calorias, sem o percurso' },
   read: { title: 'Importar corridas', description: 'Dos últimos 30 dias, sem repetir nenhuma' },
   allowed: 'Permitido',
   blocked: 'Sem permissão',

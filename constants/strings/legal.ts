@@ -15,7 +15,7 @@ export const legal = {
       },
       {
         title: 'Sua saúde vem primeiro',
-        body: 'Os planos são gerados automaticamente a partir das suas respostas e não são uma prescrição. Procure um médico antes de começar se você tem alguma doença, lesão ou sintoma, ou se está grávida. Com dor no peito, desmaio ou falta de ar intensa, pare e ligue para o SAMU (192). Na rua, sua atenção ao trânsito vale mais do que qualquer aviso do aplicativo.',
+        body: 'Os planos são gerados automaticamente a partir das suas respostas e não são uma prescrição. Procure um médico antes de começar se você tem alguma doença, lesão ou sintoma, ou em caso de gravidez. Com dor no peito, desmaio ou falta de ar intensa, pare e ligue para o SAMU (192). Na rua, sua atenção ao trânsito vale mais do que qualquer aviso do aplicativo.',
       },
       {
         title: 'Inteligência artificial e medições',
@@ -46,31 +46,39 @@ export const legal = {
     sections: [
       {
         title: 'O que guardamos',
-        body: 'Seu e-mail e primeiro nome; as respostas do questionário, como idade, peso, altura, sexo e lesões; seus planos, corridas, percursos, esforço, cansaço e dores; as conversas com o treinador; seus ajustes e consentimentos; a situação da assinatura; e seus pedidos de suporte e de garantia.',
+        body: 'Seu e-mail, seu primeiro nome e, se você entra com o Google ou a Apple, os dados de perfil que eles informam; as respostas do questionário, como idade, peso, altura, sexo e lesões; seus planos, com as pausas e os motivos de treinos pulados; suas corridas, com percurso, cadência, esforço, cansaço e dores; as conversas com o treinador; seus ajustes e consentimentos; a situação da assinatura e o código da compra; e seus pedidos de suporte e de garantia.',
       },
       {
         title: 'Por que guardamos',
         body: 'Para prestar o serviço que você pediu: montar e ajustar o plano, registrar as corridas e devolver tudo quando você troca de celular. Dados de saúde são sensíveis pela Lei Geral de Proteção de Dados (LGPD), e só os tratamos com a sua autorização e, antes dos 18 anos, com a concordância de um responsável.',
       },
       {
-        title: 'Localização e sensores',
-        body: 'Usamos a localização só enquanto a tela de corrida está aberta ou uma corrida está em andamento, inclusive com o celular bloqueado. No Premium, os sensores de movimento medem sua cadência durante a corrida. O mapa é desenhado pela Apple ou pelo Google, que recebem a região exibida.',
+        title: 'Localização, sensores e voz',
+        body: 'Usamos a localização só enquanto a tela de corrida está aberta ou uma corrida está em andamento, inclusive nas pausas e com o celular bloqueado. No Premium, os sensores de movimento medem sua cadência durante a corrida. O mapa é desenhado pela Apple ou pelo Google, que recebem a região exibida. Os avisos por voz são lidos pelo sintetizador do seu celular.',
       },
       {
         title: 'Inteligência artificial',
-        body: 'Só com a sua permissão, enviamos a um fornecedor de IA suas respostas de treino, o plano, o resumo das corridas recentes (inclusive as importadas do app de saúde) e o que você escreve ao treinador ou sobre suas lesões. Nunca enviamos o nome e o e-mail da sua conta nem suas coordenadas. Sem a permissão, o plano básico é montado no próprio celular.',
+        body: 'Só com a sua permissão, enviamos a um fornecedor de IA as respostas do questionário, com idade, peso, altura, sexo, lesões e o que você escreveu sobre elas. No chat, vão também o plano, as últimas 10 mensagens e o resumo das últimas 10 corridas, inclusive as importadas do app de saúde. Nunca enviamos o nome e o e-mail da sua conta nem suas coordenadas. Ao desligar a IA, nada mais é enviado, e o plano básico é montado no próprio celular.',
       },
       {
-        title: 'App Saúde e Health Connect',
-        body: 'Se você ligar a sincronização, gravamos lá suas corridas, com distância e calorias, e importamos as corridas de outros aplicativos para o seu histórico. Esses dados nunca são usados para publicidade.',
+        title: 'App Saúde e Conexão Saúde',
+        body: 'Se você ligar a sincronização, gravamos no app Saúde, da Apple, ou no Conexão Saúde (Health Connect) o horário, a distância e as calorias das suas corridas, sem o percurso. De lá, lemos o horário, a duração e a distância das corridas dos últimos 30 dias, que passam a fazer parte da sua conta. Esses dados nunca são usados para publicidade. O que já foi gravado lá só pode ser apagado lá.',
       },
       {
         title: 'Quem trabalha com a gente',
-        body: 'O Google Firebase hospeda a conta e os dados. Um serviço de e-mail entrega o código de acesso. A Apple e o Google cuidam do login social e dos pagamentos, e não recebemos os dados do seu cartão. Esses fornecedores e o de IA podem tratar dados fora do Brasil. Nossa equipe de suporte lê os pedidos que você envia.',
+        body: 'O Google Firebase hospeda a conta e os dados. Um serviço de e-mail entrega o código de acesso. A Apple e o Google cuidam do login social e dos pagamentos, e não recebemos os dados do seu cartão. Esses fornecedores e o de IA podem tratar dados fora do Brasil. Nossa equipe de suporte lê seus pedidos de suporte e de garantia e as respostas do treinador que você denuncia.',
       },
       {
         title: 'Por quanto tempo',
-        body: 'Enquanto sua conta existir. Ao excluí-la, apagamos seus dados do servidor e deste celular. Para não repetir um pedido, o servidor guarda cada resposta da IA por cerca de 7 dias, mesmo se você retirar um consentimento. O código de acesso vale por 10 minutos, e para evitar abusos guardamos por pouco tempo uma versão embaralhada do e-mail e do endereço de rede que o pediu.',
+        body: 'Enquanto sua conta existir. De um registro que você apaga, fica só o identificador, para que outro celular não o traga de volta. Para não repetir um pedido, cada resposta da IA tem uma cópia que expira em um dia. O código de acesso vale por 10 minutos, e para evitar abusos guardamos por cerca de um dia uma versão embaralhada do e-mail e do endereço de rede que o pediu.',
+      },
+      {
+        title: 'Retirar a autorização',
+        body: 'Se você retirar a autorização para os dados de saúde, apagamos na hora seu perfil, planos, corridas, percursos, conversas e as cópias das respostas da IA, no servidor e neste celular. Outro celular com a sua conta apaga tudo isso quando se conectar. Continuam a conta, a assinatura e seus pedidos de suporte e de garantia.',
+      },
+      {
+        title: 'Sair e excluir a conta',
+        body: 'Ao sair da conta, seus dados continuam no celular, à espera do seu próximo acesso. Ao excluí-la, apagamos todos eles do servidor e deste celular. Outro celular apaga a cópia dele quando o Passada é aberto com internet. No servidor fica só o código interno da conta, marcado como excluído.',
       },
       {
         title: 'Seus direitos',

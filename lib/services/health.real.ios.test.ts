@@ -113,7 +113,7 @@ describe('writeRun', () => {
       new Date('2027-01-12T10:00:00Z'),
       new Date('2027-01-12T10:30:00Z'),
       { distance: 5000, energyBurned: 363 },
-      { HKSyncIdentifier: 'run-1', HKSyncVersion: 1, HKIndoorWorkout: false },
+      { HKMetadataKeySyncIdentifier: 'run-1', HKMetadataKeySyncVersion: 1, HKIndoorWorkout: false },
     );
   });
 });

@@ -76,7 +76,13 @@ async function writeRun(run: Run): Promise<void> {
     new Date(run.startedAt),
     new Date(run.endedAt),
     { distance: run.distanceM, energyBurned: run.calories },
-    { HKSyncIdentifier: run.id, HKSyncVersion: 1, HKIndoorWorkout: run.isTreadmill },
+    {
+      // The library's types name these `HKSyncIdentifier` and `HKSyncVersion`, which HealthKit
+      // ignores: github.com/kingstinct/react-native-healthkit/issues/38.
+      HKMetadataKeySyncIdentifier: run.id,
+      HKMetadataKeySyncVersion: 1,
+      HKIndoorWorkout: run.isTreadmill,
+    },
   );
 }
 

@@ -1,6 +1,7 @@
 import { startAdaptation } from './adaptation-actions';
 import { startChatDelivery } from './chat-delivery';
 import { startEntitlementRefresh } from './entitlement-refresh';
+import { startHealthErasure } from './health-erasure';
 import { startHealthSync } from './health-sync';
 import { startReminderScheduling } from './reminder-scheduling';
 import { startTicketDelivery } from './ticket-delivery';
@@ -11,6 +12,7 @@ export function startAccountTasks(): () => void {
     startAdaptation(),
     startChatDelivery(),
     startEntitlementRefresh(),
+    startHealthErasure(),
     startHealthSync(),
     startReminderScheduling(),
     startTicketDelivery(),

@@ -89,6 +89,19 @@ describe('import', () => {
     expect(await syncHealth()).toBe(0);
   });
 
+  it('reads the health store twice, however many runs it imports', async () => {
+    const externalRuns = [1, 2, 3, 4, 5].map((dayCount) => ({
+      ...WATCH_RUN,
+      startedAtMs: WATCH_RUN.startedAtMs - dayCount * 86_400_000,
+      endedAtMs: WATCH_RUN.endedAtMs - dayCount * 86_400_000,
+    }));
+    const { health } = await openAccount({ externalRuns });
+    jest.spyOn(health, 'readRuns');
+    registerCleanup(startHealthSync());
+    await jest.advanceTimersByTimeAsync(0);
+    expect(health.readRuns).toHaveBeenCalledTimes(2);
+  });
+
   it('reads nothing without read access', async () => {
     await openAccount({ externalRuns: [WATCH_RUN], healthAccess: 'partial' });
     expect(await syncHealth()).toBe(0);

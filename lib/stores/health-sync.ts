@@ -16,7 +16,7 @@ import { getServices } from '@/lib/services/services';
 import { defineAccountValue } from '@/lib/storage/account-values';
 import type { HealthAccess, HealthRun } from '@/types/health';
 
-import { useDeviceStore, subscribeToForeground } from './device-store';
+import { subscribeToForeground, useDeviceStore } from './device-store';
 import { getPlanState } from './plan-state';
 import { selectProfile, selectSettings } from './record-selectors';
 import { getRecords, getUserId, isRecordDeleted, saveRecord, useRecordStore } from './record-store';
@@ -40,9 +40,16 @@ interface HealthState {
   access: HealthAccess | null;
   lastSyncedAtMs: number | null;
   hasFailed: boolean;
+  /** True while a sync waits for the previous one to finish. */
+  isSyncQueued: boolean;
 }
 
-const INITIAL_STATE: HealthState = { access: null, lastSyncedAtMs: null, hasFailed: false };
+const INITIAL_STATE: HealthState = {
+  access: null,
+  lastSyncedAtMs: null,
+  hasFailed: false,
+  isSyncQueued: false,
+};
 
 export const useHealthStore = create<HealthState>(() => INITIAL_STATE);
 
@@ -68,6 +75,11 @@ async function updateOwnRuns(userId: string, sinceMs: number): Promise<OwnRun[]>
   const ownRuns = [...storedRuns, ...addedRuns].filter(({ endedAtMs }) => endedAtMs >= sinceMs);
   await storedOwnRuns.write(userId, ownRuns);
   return ownRuns;
+}
+
+/** Waits for a sync that is under way, which would store the runs again. */
+export function forgetOwnRuns(userId: string): Promise<void> {
+  return enqueue(() => storedOwnRuns.remove(userId));
 }
 
 async function exportRuns(userId: string, ownRuns: OwnRun[]): Promise<void> {
@@ -128,6 +140,7 @@ export async function refreshHealthAccess(): Promise<HealthAccess> {
 }
 
 async function exchangeRuns(userId: string): Promise<number> {
+  useHealthStore.setState({ isSyncQueued: false });
   if (!isSyncEnabled(userId)) return 0;
   const nowMs = getServices().clock.getNowMs();
   const sinceMs = nowMs - HEALTH_SYNC_WINDOW_MS;
@@ -142,6 +155,7 @@ async function exchangeRuns(userId: string): Promise<number> {
 /** Imports and writes whatever access allows. Resolves to the number of imported runs. */
 export async function syncHealth(): Promise<number> {
   const userId = getUserId();
+  useHealthStore.setState({ isSyncQueued: true });
   try {
     return await enqueue(() => exchangeRuns(userId));
   } catch (error) {
@@ -150,10 +164,13 @@ export async function syncHealth(): Promise<number> {
   }
 }
 
-/** Both health stores refuse reads in the background. A failure shows in `hasFailed`. */
+/** A failure shows in `hasFailed`. */
 function requestHealthSync(): void {
-  const isEnabled = selectSettings(getRecords()).healthSync;
-  if (isEnabled && useDeviceStore.getState().isForeground) syncHealth().catch(() => undefined);
+  // Each imported run requests a sync, and Health Connect limits the rate of reads.
+  if (useHealthStore.getState().isSyncQueued) return;
+  // Both health stores refuse reads in the background.
+  const canSync = selectSettings(getRecords()).healthSync && useDeviceStore.getState().isForeground;
+  if (canSync) syncHealth().catch(() => undefined);
 }
 
 export async function requestHealthAccess(): Promise<void> {

@@ -10,11 +10,9 @@ import { trainingProfileSchema } from '@/types/profile';
 import type { QuizAnswers } from '@/types/quiz';
 import { type RecordChange, SINGLETON_ID } from '@/types/records';
 
-import { saveChatDraft } from './chat-draft';
 import { selectConsent, selectProfile } from './record-selectors';
 import { getRecords, getUserId, saveChanges } from './record-store';
-import { deleteRuns } from './run-actions';
-import { recordConsent, updateSettings } from './settings-actions';
+import { recordConsent } from './settings-actions';
 
 /** Saves valid answers. `isTrainingChanged` is false when only the name is different. */
 export async function saveProfile(answers: QuizAnswers): Promise<{ isTrainingChanged: boolean }> {
@@ -45,21 +43,4 @@ export async function saveProfile(answers: QuizAnswers): Promise<{ isTrainingCha
   await saveChanges(changes);
   await savedQuizDraft.remove(userId);
   return { isTrainingChanged };
-}
-
-const HEALTH_COLLECTIONS = ['chatMessage', 'adjustment', 'workout', 'plan', 'profile'] as const;
-
-/** Deletes every record that holds health data. The account and the subscription remain. */
-export async function withdrawHealthConsent(): Promise<void> {
-  await updateSettings({ healthSync: false });
-  await recordConsent('ai', false);
-  await recordConsent('healthData', false);
-  await savedQuizDraft.remove(getUserId());
-  await saveChatDraft('');
-  await deleteRuns([...getRecords().run.keys()]);
-  await saveChanges(
-    HEALTH_COLLECTIONS.flatMap((collection) =>
-      [...getRecords()[collection].keys()].map((id) => ({ collection, id, data: null })),
-    ),
-  );
 }

@@ -5,6 +5,12 @@ import { createProfile, createSegment, createWorkout, USER_ID } from './records'
 
 const ACCEPTED_AT = '2027-01-11T09:00:00.000Z';
 
+export const WITHDRAWN_CONSENT = {
+  healthData: { isGranted: false, version: 1, decidedAt: '2027-01-12T10:00:00.000Z' },
+  guardian: null,
+  ai: null,
+};
+
 export function createAiConsent(isGranted) {
   return {
     healthData: null,
