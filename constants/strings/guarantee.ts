@@ -1,5 +1,5 @@
 export const guarantee = {
-  title: 'Garantia de evolução',
+  title: 'Garantia',
   request: 'Solicitar garantia',
   offline: 'Conecte-se para solicitar a garantia.',
   notAccepted: 'Pelas corridas sincronizadas, a garantia ainda não se aplica.',

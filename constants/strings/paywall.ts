@@ -1,5 +1,5 @@
 export const paywall = {
-  title: 'Um plano que se ajusta a você',
+  title: 'Um plano que se ajusta\u00A0a\u00A0você',
   restore: 'Restaurar compras',
   benefits: {
     adaptation: {

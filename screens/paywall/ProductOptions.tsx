@@ -50,17 +50,17 @@ function ProductOption({
       style={[styles.option, isSelected && styles.selected]}
     >
       <Mark size={22} color={isSelected ? colors.accent : colors.textTertiary} />
-      <Row isSpread isWrapping gap={spacing.xs} style={styles.details}>
-        <View>
+      <View style={styles.details}>
+        <Row isSpread isWrapping gap={spacing.xs}>
           <AppText variant="heading">{t(`paywall.products.${product}.name`)}</AppText>
-          <AppText variant="caption">{description}</AppText>
-        </View>
-        <Figure
-          variant="heading"
-          value={displayPrice}
-          unit={t(`paywall.products.${product}.period`)}
-        />
-      </Row>
+          <Figure
+            variant="heading"
+            value={displayPrice}
+            unit={t(`paywall.products.${product}.period`)}
+          />
+        </Row>
+        <AppText variant="caption">{description}</AppText>
+      </View>
       {savingPercent > 0 && (
         <View style={styles.badge}>
           <AppText variant="label" color={colors.onAccent}>
@@ -162,7 +162,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
     borderRadius: radii.row,
     borderWidth: 1,
     borderColor: colors.border,
@@ -177,7 +178,8 @@ const styles = StyleSheet.create({
   details: { flex: 1 },
   badge: {
     position: 'absolute',
-    top: -10,
+    top: 0,
+    transform: [{ translateY: '-60%' }],
     right: spacing.lg,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/browser';
 
-test('Dashboard paywall: a free runner buys the trial and the dashboard opens', async ({
+test('9. Dashboard paywall: a free runner buys the trial and the dashboard opens', async ({
   page,
   app,
 }) => {
