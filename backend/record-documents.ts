@@ -9,8 +9,7 @@ type Database = Pick<Dependencies, 'firestore'>;
 
 /** `users/{userId}`. Everything else that the server stores about the user lies below it. */
 export type AccountDocument =
-  | { isDeleted: false; formatVersion: number; epoch: string; cursor: number }
-  | { isDeleted: true; expiresAt: Date };
+  { isDeleted: false; formatVersion: number; epoch: string; cursor: number } | { isDeleted: true };
 
 /** `users/{userId}/records/{collection}:{id}` */
 export interface RecordDocument extends Omit<ServerRecord, 'data'> {

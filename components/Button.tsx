@@ -1,5 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { LucideProps } from 'lucide-react-native';
+import type { ComponentType, ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { applyOpacity, colors, radii, shadows, sizes, spacing } from '@/constants/theme';
@@ -24,7 +24,7 @@ interface ButtonProps {
   /** While a returned promise is pending, the button shows a spinner and ignores presses. */
   onPress: PressAction;
   variant?: ButtonVariant;
-  icon?: LucideIcon;
+  icon?: ComponentType<LucideProps>;
   isIconFilled?: boolean;
   isCompact?: boolean;
   isDisabled?: boolean;

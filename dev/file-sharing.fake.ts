@@ -15,12 +15,21 @@ function downloadFile({ fileName, mimeType, content }: TextFile): void {
 /** Keeps each file for tests to read. In a browser it also downloads the file. */
 export function createFakeFileSharingService(): FakeFileSharingService {
   const sharedFiles: TextFile[] = [];
+
+  function shareTextFile(file: TextFile): Promise<void> {
+    sharedFiles.push(file);
+    if (typeof document !== 'undefined') downloadFile(file);
+    return Promise.resolve();
+  }
+
   return {
     sharedFiles,
-    shareTextFile: (file) => {
-      sharedFiles.push(file);
-      if (typeof document !== 'undefined') downloadFile(file);
-      return Promise.resolve();
+    shareTextFile,
+    shareStreamedFile: async (file, writeContent) => {
+      const parts: string[] = [];
+      await writeContent((text) => parts.push(text));
+      await shareTextFile({ ...file, content: parts.join('') });
     },
+    deleteSharedFiles: () => sharedFiles.splice(0),
   };
 }

@@ -1,21 +1,15 @@
-import type { SocialProvider, SocialSignInService } from '@/lib/services/social-sign-in';
+import type { SocialSignInService } from '@/lib/services/social-sign-in';
 
-/** The Auth emulator accepts a JSON object of claims in place of a provider's signed token. */
-function createIdToken(provider: SocialProvider, email: string): string {
-  return JSON.stringify({ sub: `${provider}-${email}`, email, email_verified: true });
-}
+import { FakeAppleButton } from './apple-button.fake';
+import { createFakeCredential } from './social-credential.fake';
 
-/** Both providers sign in at once, as the owner of `email`. */
-export function createFakeSocialSignInService(email = 'social@passada.test'): SocialSignInService {
+const SOCIAL_EMAIL = 'social@passada.test';
+
+/** Both providers sign in at once, as the owner of `SOCIAL_EMAIL`. */
+export function createFakeSocialSignInService(): SocialSignInService {
   return {
     providers: ['google', 'apple'],
-    requestCredential: (provider) => {
-      const idToken = createIdToken(provider, email);
-      return Promise.resolve(
-        provider === 'google'
-          ? { provider, idToken }
-          : { provider, idToken, rawNonce: 'nonce', authorizationCode: 'code', givenName: null },
-      );
-    },
+    AppleButton: FakeAppleButton,
+    requestCredential: (provider) => Promise.resolve(createFakeCredential(provider, SOCIAL_EMAIL)),
   };
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeSocialSignInService } from '@/dev/social-sign-in.fake';
 import { FunctionCallError } from '@/lib/domain/errors';
 import { createProfile } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
@@ -48,7 +49,8 @@ describe('Welcome', () => {
   });
 
   test('offers only the configured providers', async () => {
-    await renderWelcome({ services: { socialSignIn: { providers: ['apple'] } } });
+    const socialSignIn = { ...createFakeSocialSignInService(), providers: ['apple'] };
+    await renderWelcome({ services: { socialSignIn } });
     expect(screen.queryByText('Continuar com o Google')).toBeNull();
   });
 });

@@ -1,37 +1,32 @@
 import { Link, router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
 import { FadeIn } from '@/components/FadeIn';
 import { Logo } from '@/components/Logo';
 import { Row } from '@/components/Row';
-import { Screen } from '@/components/Screen';
 import { HeaderBar } from '@/components/ScreenHeader';
-import { TrackArtwork } from '@/components/TrackArtwork';
+import { TrackArtworkScreen } from '@/components/TrackArtworkScreen';
 import { colors, spacing } from '@/constants/theme';
+import { useSessionStore } from '@/lib/stores/session-store';
 
 import { SignInOptions } from './sign-in/SignInOptions';
 
-/** The free height, above the headline, with which the lanes stay clear of the text. */
-const ARTWORK_CLEARANCE = 220;
-/** With less, the lanes would rise through the logo. */
+/** With less free height, the lanes would rise through the logo. */
 const MIN_FREE_HEIGHT = 96;
 const TALL_WINDOW_HEIGHT = 800;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const [freeHeight, setFreeHeight] = useState(ARTWORK_CLEARANCE);
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
-  const artworkOffset = Math.min(0, freeHeight - ARTWORK_CLEARANCE);
+  const wasAccountDeleted = useSessionStore((state) => state.wasAccountDeleted);
   return (
-    <Screen
-      background={
-        <View style={{ marginTop: artworkOffset }}>
-          <TrackArtwork />
-        </View>
-      }
+    <TrackArtworkScreen
+      minFreeHeight={MIN_FREE_HEIGHT}
       header={
         <HeaderBar>
           <Row gap={spacing.sm}>
@@ -41,10 +36,6 @@ export function WelcomeScreen(): ReactElement {
         </HeaderBar>
       }
     >
-      <View
-        style={styles.spacer}
-        onLayout={({ nativeEvent }) => setFreeHeight(nativeEvent.layout.height)}
-      />
       <FadeIn style={styles.pitch}>
         <AppText role="heading" variant={isTall ? 'figure' : 'largeTitle'}>
           <Trans
@@ -56,6 +47,9 @@ export function WelcomeScreen(): ReactElement {
           {t('account.welcome.pitch')}
         </AppText>
       </FadeIn>
+      {wasAccountDeleted && (
+        <Banner icon={UserX} color={colors.textSecondary} message={t('account.deletion.done')} />
+      )}
       <SignInOptions onChooseEmail={() => router.navigate('/sign-in/email')} />
       <AppText variant="caption" align="center">
         <Trans
@@ -66,12 +60,11 @@ export function WelcomeScreen(): ReactElement {
           }}
         />
       </AppText>
-    </Screen>
+    </TrackArtworkScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  spacer: { flexGrow: 1, minHeight: MIN_FREE_HEIGHT },
   pitch: { gap: spacing.md, marginBottom: spacing.md },
   accent: { color: colors.accent },
   link: { textDecorationLine: 'underline' },

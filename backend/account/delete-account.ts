@@ -6,9 +6,6 @@ import type { Dependencies } from '../dependencies';
 import { getAccountReference } from '../record-documents';
 import { getCodeReference } from './sign-in-documents';
 
-/** Longer than any function runs. A TTL policy then removes the marker. */
-const DELETION_MARKER_LIFETIME_MS = 3_600_000;
-
 async function deleteSubcollections(dependencies: Dependencies, userId: string): Promise<void> {
   const collections = await getAccountReference(dependencies, userId).listCollections();
   for (const collection of collections) await dependencies.firestore.recursiveDelete(collection);
@@ -36,8 +33,19 @@ export async function deleteAccount(
 
   // A request that was verified before the deletion can still be writing. The marker refuses its
   // later writes, and the second pass removes its earlier ones.
-  const expiresAt = new Date(dependencies.getNowMs() + DELETION_MARKER_LIFETIME_MS);
-  await accountReference.set({ isDeleted: true, expiresAt });
+  await accountReference.set({ isDeleted: true });
   await deleteSubcollections(dependencies, userId);
   return {};
+}
+
+/** Phones erase these accounts, so only the marker counts: a missing Auth user can be a mistake. */
+export async function findDeletedAccounts(
+  dependencies: Dependencies,
+  { userIds }: { userIds: string[] },
+): Promise<{ deletedUserIds: string[] }> {
+  const accounts = await Promise.all(
+    userIds.map((userId) => getAccountReference(dependencies, userId).get()),
+  );
+  const deletedAccounts = accounts.filter((account) => account.data()?.isDeleted);
+  return { deletedUserIds: deletedAccounts.map(({ id }) => id) };
 }

@@ -1,12 +1,13 @@
 import {
   deleteAccountContract,
+  findDeletedAccountsContract,
   requestCodeContract,
   verifyCodeContract,
 } from '@/types/functions/account';
 
 import { type Callable, defineCallable, definePublicCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
-import { deleteAccount } from './delete-account';
+import { deleteAccount, findDeletedAccounts } from './delete-account';
 import { requestCode } from './request-code';
 import { verifyCode } from './verify-code';
 
@@ -21,5 +22,8 @@ export function createAccountFunctions(dependencies: Dependencies): Record<strin
     deleteAccount: defineCallable(dependencies, deleteAccountContract, deleteAccount, {
       timeoutSeconds: 300,
     }),
+    findDeletedAccounts: definePublicCallable(findDeletedAccountsContract, (input) =>
+      findDeletedAccounts(dependencies, input),
+    ),
   };
 }

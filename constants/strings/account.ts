@@ -81,16 +81,16 @@ export const account = {
     action: 'Excluir conta',
     title: 'Excluir sua conta?',
     message:
-      'Seu perfil, planos, corridas, percursos e conversas serão apagados do servidor e deste celular. Não dá para desfazer.',
+      'Seu perfil, planos, corridas, percursos e conversas serão apagados do servidor e dos seus celulares. Não dá para desfazer.',
     subscription:
-      'Excluir a conta não cancela uma assinatura. Cancele na App Store ou no Google Play para não receber novas cobranças.',
-    apple: 'A Apple vai pedir sua confirmação para desvincular o Passada.',
+      'Excluir a conta não cancela uma assinatura. Cancele na loja de aplicativos para não receber novas cobranças.',
+    applePrompt:
+      'A Apple vai pedir sua confirmação para desvincular o Passada. Se não pedir, remova o Passada nos ajustes da sua Conta Apple.',
+    appleSettings: 'Depois, remova o Passada nos ajustes da sua Conta Apple.',
     offline: 'Conecte-se à internet para excluir a conta.',
-    expired:
-      'Sua sessão expirou. Entre de novo para excluir a conta. Se ela já foi excluída, falta apagar os dados deste celular.',
-    eraseLocal: 'Apagar só deste celular',
+    expired: 'Sua sessão expirou. Entre de novo para excluir a conta.',
     failed: 'Não foi possível concluir a exclusão. Tente de novo.',
     confirm: 'Excluir para sempre',
-    done: 'Sua conta foi excluída.',
+    done: 'Sua conta foi excluída, e os dados dela foram apagados deste celular.',
   },
 } as const;

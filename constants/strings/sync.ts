@@ -43,7 +43,7 @@ export const sync = {
     message: 'Outro celular salvou dados diferentes para ela. Escolha o que manter.',
     local: 'Neste celular',
     server: 'Na sua conta',
-    summary: '{{distance}} km · {{duration}} · {{pace}} /km',
+    summary: '{{distance}} km · {{duration}} · {{pace}}\u00A0/km',
     effort: 'Esforço {{rpe}} de 10',
     noEffort: 'Sem avaliação',
     both: 'Manter as duas',

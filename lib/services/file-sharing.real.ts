@@ -3,17 +3,38 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileSharingService } from './file-sharing';
 
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
+const shareStreamedFile: FileSharingService['shareStreamedFile'] = async (
+  { fileName, mimeType },
+  writeContent,
+) => {
+  // The receiving app can read the file after the sheet closes, so the next export removes it.
+  // Each file type has its own directory, since one can be shared while another is being written.
+  const fileType = Paths.extname(fileName).slice(1);
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, fileType);
+  deleteDirectory(directory);
+  directory.create({ intermediates: true });
+  const file = new File(directory, fileName);
+  file.create();
+  try {
+    await writeContent((text) => file.write(text, { append: true }));
+  } catch (error) {
+    // A partial file would keep a full disk full.
+    deleteDirectory(directory);
+    throw error;
+  }
+  await shareAsync(file.uri, { mimeType });
+};
+
 export function createFileSharingService(): FileSharingService {
   return {
-    shareTextFile: async ({ fileName, mimeType, content }) => {
-      // The receiving app can read the file after the sheet closes, so the next export removes it.
-      const directory = new Directory(Paths.cache, 'exports');
-      if (directory.exists) directory.delete();
-      directory.create();
-      const file = new File(directory, fileName);
-      file.create();
-      file.write(content);
-      await shareAsync(file.uri, { mimeType });
-    },
+    shareStreamedFile,
+    shareTextFile: (file) => shareStreamedFile(file, (append) => append(file.content)),
+    deleteSharedFiles: () => deleteDirectory(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME)),
   };
 }

@@ -5,6 +5,7 @@ import { Linking, Platform } from 'react-native';
 
 import { OAUTH_REDIRECT_PATH } from '@/lib/domain/oauth-redirect';
 
+import { NativeAppleButton } from './apple-button.real';
 import type { SocialCredential, SocialSignInService } from './social-sign-in';
 
 const GOOGLE_ENDPOINTS = {
@@ -89,6 +90,7 @@ export function createSocialSignInService(options: SocialSignInOptions): SocialS
       ...(options.googleClientId === null ? [] : (['google'] as const)),
       ...(Platform.OS === 'ios' ? (['apple'] as const) : []),
     ],
+    AppleButton: NativeAppleButton,
     requestCredential: (provider) =>
       provider === 'google' ? requestGoogleCredential(options) : requestAppleCredential(),
   };

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type SocialCredential =
   | { provider: 'google'; idToken: string }
   | {
@@ -11,9 +13,15 @@ export type SocialCredential =
 
 export type SocialProvider = SocialCredential['provider'];
 
+export interface AppleButtonProps {
+  onPress: () => void;
+}
+
 export interface SocialSignInService {
   /** The providers that this build and platform offer. */
   providers: readonly SocialProvider[];
+  /** The system's own button, which Apple labels and draws. */
+  AppleButton: ComponentType<AppleButtonProps>;
   /** Shows the provider's own sign-in. Resolves with null when the runner cancels it. */
   requestCredential: (provider: SocialProvider) => Promise<SocialCredential | null>;
 }

@@ -26,6 +26,11 @@ async function listKeys(prefix: string): Promise<string[]> {
   return keys.filter((key) => key.startsWith(prefix));
 }
 
+async function removeKeys(prefix: string): Promise<void> {
+  const keys = await listKeys(prefix);
+  if (keys.length > 0) await getServices().keyValueStorage.multiRemove(keys);
+}
+
 /** The texts stored under `prefix`, by the rest of their keys. */
 async function readTexts(prefix: string): Promise<[string, string][]> {
   const entries = await getServices().keyValueStorage.multiGet(await listKeys(prefix));
@@ -72,8 +77,17 @@ export function readSetAsideTexts(userId: string): Promise<[string, string][]> {
   return readTexts(getSetAsidePrefix(userId));
 }
 
+/** The accounts that have data on this phone, signed out or not. */
+export async function listStoredUserIds(): Promise<string[]> {
+  const keys = await getServices().keyValueStorage.getAllKeys();
+  return [...new Set(keys.flatMap((key) => /^account:([^:]+):/.exec(key)?.[1] ?? []))];
+}
+
+export function removeSetAsideTexts(userId: string): Promise<void> {
+  return removeKeys(getSetAsidePrefix(userId));
+}
+
 /** Removes the account's records and every other AsyncStorage value that it owns. */
-export async function removeAccountKeys(userId: string): Promise<void> {
-  const keys = await listKeys(getAccountKeyPrefix(userId));
-  if (keys.length > 0) await getServices().keyValueStorage.multiRemove(keys);
+export function removeAccountKeys(userId: string): Promise<void> {
+  return removeKeys(getAccountKeyPrefix(userId));
 }

@@ -2,7 +2,8 @@ import { hasErrorCode } from '@/lib/domain/errors';
 import { getServices } from '@/lib/services/services';
 import { accountDeletedDetailsSchema, deleteAccountContract } from '@/types/functions/account';
 
-import { signOutAndErase } from './session-store';
+import { getUserId } from './record-store';
+import { eraseAccount } from './session-store';
 
 const DELETION_TIMEOUT_MS = 120_000;
 
@@ -31,17 +32,21 @@ async function deleteServerAccount(appleAuthorizationCode: string | null): Promi
 }
 
 /**
- * Deletes the account on the server, then on the phone. A rejection leaves the phone's data, so
- * the call can be repeated. False when the runner cancels Apple's prompt.
+ * Deletes the account on the server, then on the phone. After a server failure the call can be
+ * repeated. It does nothing when the runner cancels Apple's prompt.
  */
-export async function deleteAccount(): Promise<boolean> {
+export async function deleteAccount(): Promise<void> {
+  const userId = getUserId();
   let appleAuthorizationCode: string | null = null;
   if (needsAppleConfirmation()) {
-    const credential = await getServices().socialSignIn.requestCredential('apple');
-    if (credential?.provider !== 'apple') return false;
-    appleAuthorizationCode = credential.authorizationCode;
+    // The prompt fails on a phone with no Apple Account, and Apple still requires the deletion.
+    const credential = await getServices()
+      .socialSignIn.requestCredential('apple')
+      .catch(() => undefined);
+    const isCancelled = credential === null;
+    if (isCancelled) return;
+    if (credential?.provider === 'apple') appleAuthorizationCode = credential.authorizationCode;
   }
   await deleteServerAccount(appleAuthorizationCode);
-  await signOutAndErase();
-  return true;
+  await eraseAccount(userId);
 }

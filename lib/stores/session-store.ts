@@ -13,7 +13,7 @@ import {
   writeSession,
 } from '@/lib/storage/session-storage';
 
-import { closeRecords, getUserId, openRecords, useRecordStore } from './record-store';
+import { closeRecords, openRecords, useRecordStore } from './record-store';
 import { resetSync } from './sync';
 import { startSyncScheduler } from './sync-scheduler';
 import { useSyncStore } from './sync-store';
@@ -25,12 +25,15 @@ interface SessionState {
   email: string | null;
   /** The name that Google or Apple gave, for the quiz to suggest. */
   providerName: string | null;
+  /** True from the erasure of the open account until the next sign-in. */
+  wasAccountDeleted: boolean;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
   status: 'loading',
   email: null,
   providerName: null,
+  wasAccountDeleted: false,
 }));
 
 // Launch, sign-in, sign-out and Firebase's own events each change the open account.
@@ -47,7 +50,7 @@ async function openAccount({ id, email, displayName }: StoredSession): Promise<v
   resetSync();
   const isRestored = useRecordStore.getState().syncPosition?.isRestored === true;
   const status = isRestored ? 'signedIn' : 'restoring';
-  useSessionStore.setState({ status, email, providerName: displayName });
+  useSessionStore.setState({ status, email, providerName: displayName, wasAccountDeleted: false });
   restartSync();
 }
 
@@ -62,26 +65,26 @@ async function closeAccount(nextStatus: 'signedOut' | 'loading'): Promise<void> 
 async function switchToUser(user: AuthUser): Promise<void> {
   const openUserId = useRecordStore.getState().userId;
   if (user.id === openUserId) return;
-  await writeSession(user);
+  // Calls already carry the new user's token, so the previous account must not outlive a failure.
   if (openUserId !== null) await closeAccount('loading');
+  await removeSession();
+  await writeSession(user);
   await openAccount(user);
 }
 
-/** Reads the user when its turn in the queue comes, because the event may be stale by then. */
-async function handleAuthChange(): Promise<void> {
-  const user = getServices().auth.getCurrentUser();
-  if (user) await switchToUser(user);
-  else if (useRecordStore.getState().userId === null) showWelcome();
-  else useSyncStore.setState({ isSessionExpired: true });
-}
-
+/** Also when the phone's storage fails: signing in again retries it and shows the error. */
 function showWelcome(): void {
   useSessionStore.setState({ status: 'signedOut' });
 }
 
-/** When the phone's storage fails, signing in again retries it and shows the error. */
-function handleStorageFailure(): void {
-  if (useSessionStore.getState().status === 'loading') showWelcome();
+/** Reads the user when its turn in the queue comes, because an event may be stale by then. */
+function followAuthUser(): void {
+  enqueue(async () => {
+    const user = getServices().auth.getCurrentUser();
+    if (user) await switchToUser(user);
+    else if (useRecordStore.getState().userId === null) showWelcome();
+    else useSyncStore.setState({ isSessionExpired: true });
+  }).catch(showWelcome);
 }
 
 /** Opens the stored account without waiting for the network. Returns the function that stops it. */
@@ -94,10 +97,8 @@ export function startSession(): () => void {
   enqueue(async () => {
     const session = await readSession();
     if (session) await openAccount(session);
-  }).catch(handleStorageFailure);
-  const stopAuthListener = getServices().auth.subscribe(() => {
-    enqueue(handleAuthChange).catch(handleStorageFailure);
-  });
+  }).catch(showWelcome);
+  const stopAuthListener = getServices().auth.subscribe(followAuthUser);
   return () => {
     stopAuthListener();
     stopRestoreListener();
@@ -105,14 +106,22 @@ export function startSession(): () => void {
   };
 }
 
+async function openCredentialAccount(credential: SignInCredential): Promise<void> {
+  const user = await getServices().auth.signIn(credential);
+  if (user.id !== useRecordStore.getState().userId) return switchToUser(user);
+  useSyncStore.setState({ isSessionExpired: false });
+  restartSync();
+}
+
 /** Opens the credential's account, or renews the session when that account is already open. */
-export function signIn(credential: SignInCredential): Promise<void> {
-  return enqueue(async () => {
-    const user = await getServices().auth.signIn(credential);
-    if (user.id !== useRecordStore.getState().userId) return switchToUser(user);
-    useSyncStore.setState({ isSessionExpired: false });
-    restartSync();
-  });
+export async function signIn(credential: SignInCredential): Promise<void> {
+  try {
+    await enqueue(() => openCredentialAccount(credential));
+  } catch (error) {
+    // When Firebase cannot persist a new user, it still switches to that user, without an event.
+    followAuthUser();
+    throw error;
+  }
 }
 
 async function endSession(): Promise<void> {
@@ -126,20 +135,16 @@ export function signOut(): Promise<void> {
   return enqueue(endSession);
 }
 
-async function eraseLocalData(userId: string): Promise<void> {
-  await removeAccountKeys(userId);
-  await deleteAllRoutes(userId);
-  await deleteRunLogs(userId);
-}
-
-/** Signs out and removes everything that the phone stores about the account. */
-export function signOutAndErase(): Promise<void> {
-  const userId = getUserId();
+/** Removes all that the phone stores about a deleted account, signing out if it is open. */
+export function eraseAccount(userId: string): Promise<void> {
   return enqueue(async () => {
-    // A failure here leaves the account open, so the runner can retry. The second pass removes
-    // what the account's background tasks wrote before they stopped.
-    await eraseLocalData(userId);
-    await endSession();
-    await eraseLocalData(userId);
+    const isOpen = useRecordStore.getState().userId === userId;
+    if (isOpen) await endSession();
+    getServices().fileSharing.deleteSharedFiles();
+    await deleteAllRoutes(userId);
+    await deleteRunLogs(userId);
+    // The keys go last: while they exist, the clean-up of deleted accounts finds the account again.
+    await removeAccountKeys(userId);
+    if (isOpen) useSessionStore.setState({ wasAccountDeleted: true });
   });
 }

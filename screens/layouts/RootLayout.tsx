@@ -11,6 +11,7 @@ import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { ToastHost } from '@/components/ToastHost';
 import { navigationTheme, paperTheme, STACK_OPTIONS } from '@/constants/library-themes';
+import { startDeletedAccountCleanup } from '@/lib/stores/deleted-account-cleanup';
 import { startDeviceMonitoring } from '@/lib/stores/device-store';
 import { startSession, useSessionStore } from '@/lib/stores/session-store';
 
@@ -22,6 +23,7 @@ export function RootLayout(): ReactElement | null {
   const isReady = (areFontsLoaded || fontError !== null) && status !== 'loading';
 
   useEffect(startDeviceMonitoring, []);
+  useEffect(startDeletedAccountCleanup, []);
   useEffect(startSession, []);
   useEffect(() => {
     if (isReady) hideSplashScreen();

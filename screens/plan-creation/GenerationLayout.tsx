@@ -1,19 +1,15 @@
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FadeIn } from '@/components/FadeIn';
 import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
 import { HeaderBar } from '@/components/ScreenHeader';
-import { TrackArtwork } from '@/components/TrackArtwork';
+import { TrackArtworkScreen } from '@/components/TrackArtworkScreen';
 import { colors, spacing } from '@/constants/theme';
-
-/** The free height, above the title, with which the lanes stay clear of the text. */
-const ARTWORK_CLEARANCE = 240;
 
 interface GenerationLayoutProps {
   title: string;
@@ -30,24 +26,15 @@ export function GenerationLayout({
   children,
 }: GenerationLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const [freeHeight, setFreeHeight] = useState(ARTWORK_CLEARANCE);
   return (
-    <Screen
-      background={
-        <View style={{ marginTop: Math.min(0, freeHeight - ARTWORK_CLEARANCE) }}>
-          <TrackArtwork isRunning={isWorking} />
-        </View>
-      }
+    <TrackArtworkScreen
+      isRunning={isWorking}
       header={
         <HeaderBar>
           <IconButton icon={X} label={t('common.close')} onPress={() => router.dismissTo('/')} />
         </HeaderBar>
       }
     >
-      <View
-        style={styles.spacer}
-        onLayout={({ nativeEvent }) => setFreeHeight(nativeEvent.layout.height)}
-      />
       <FadeIn key={title} style={styles.text}>
         <AppText role="heading" aria-live="polite" variant="largeTitle">
           {title}
@@ -57,11 +44,10 @@ export function GenerationLayout({
         </AppText>
       </FadeIn>
       {children}
-    </Screen>
+    </TrackArtworkScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  spacer: { flexGrow: 1 },
   text: { gap: spacing.md, marginBottom: spacing.md },
 });

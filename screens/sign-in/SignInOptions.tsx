@@ -13,6 +13,7 @@ import { useDeviceStore } from '@/lib/stores/device-store';
 import { signInWithProvider } from '@/lib/stores/sign-in-store';
 
 import { describeSignInError } from './describe-sign-in-error';
+import { GoogleLogo } from './GoogleLogo';
 import { OfflineNotice } from './OfflineNotice';
 
 type SignInMethod = 'email' | SocialProvider;
@@ -25,6 +26,7 @@ interface SignInOptionsProps {
 
 export function SignInOptions({ onChooseEmail, onSignedIn }: SignInOptionsProps): ReactElement {
   const { t } = useTranslation();
+  const { providers, AppleButton } = getServices().socialSignIn;
   const isOnline = useDeviceStore((state) => state.isOnline);
   const [activeMethod, setActiveMethod] = useState<SignInMethod | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -43,6 +45,22 @@ export function SignInOptions({ onChooseEmail, onSignedIn }: SignInOptionsProps)
     }
   }
 
+  function renderAppleButton(): ReactElement {
+    const isLoading = activeMethod === 'apple';
+    const onPress = (): void => void startSignIn('apple');
+    if (isOnline && !isLoading) return <AppleButton onPress={onPress} />;
+    // The system's button has no disabled or loading state.
+    return (
+      <Button
+        label={t('account.welcome.apple')}
+        variant="light"
+        isDisabled={!isOnline}
+        isLoading={isLoading}
+        onPress={onPress}
+      />
+    );
+  }
+
   return (
     <View style={styles.options}>
       <OfflineNotice />
@@ -55,15 +73,16 @@ export function SignInOptions({ onChooseEmail, onSignedIn }: SignInOptionsProps)
         isDisabled={!isOnline}
         onPress={() => startSignIn('email')}
       />
-      {getServices().socialSignIn.providers.map((provider) => (
+      {providers.includes('google') && (
         <Button
-          key={provider}
-          label={t(`account.welcome.${provider}`)}
-          variant={provider === 'apple' ? 'light' : 'secondary'}
+          label={t('account.welcome.google')}
+          icon={GoogleLogo}
+          variant="secondary"
           isDisabled={!isOnline}
-          onPress={() => startSignIn(provider)}
+          onPress={() => startSignIn('google')}
         />
-      ))}
+      )}
+      {providers.includes('apple') && renderAppleButton()}
     </View>
   );
 }

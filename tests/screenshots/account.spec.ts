@@ -101,7 +101,7 @@ test('sign-out and deletion', async ({ page, app }) => {
   await app.capture('account-delete-offline');
   await app.setDevSettings({ isOffline: false });
   await pressButton(page, 'Excluir para sempre');
-  await expect(page.getByText('Sua conta foi excluída.')).toBeVisible();
+  await expect(page.getByText('Sua conta foi excluída')).toBeVisible();
   await app.capture('account-deleted');
 });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { FunctionContract } from '../function-contract';
+import { idSchema } from '../primitives';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
@@ -34,6 +35,15 @@ export const deleteAccountContract = {
   /** A fresh code from Sign in with Apple, with which the server revokes the app's token. */
   input: z.object({ appleAuthorizationCode: z.string().max(512).nullable() }),
   output: z.object({}),
+} satisfies FunctionContract;
+
+export const MAX_CHECKED_ACCOUNT_COUNT = 20;
+
+/** Needs no sign-in, since a deleted account has none. An id is random and names nobody. */
+export const findDeletedAccountsContract = {
+  name: 'findDeletedAccounts',
+  input: z.object({ userIds: z.array(idSchema).min(1).max(MAX_CHECKED_ACCOUNT_COUNT) }),
+  output: z.object({ deletedUserIds: z.array(idSchema) }),
 } satisfies FunctionContract;
 
 /** The `details` of an `unauthenticated` error whose token belongs to a deleted account. */

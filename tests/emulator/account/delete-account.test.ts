@@ -1,8 +1,9 @@
-import { deleteAccount } from '@/backend/account/delete-account';
+import { deleteAccount, findDeletedAccounts } from '@/backend/account/delete-account';
 import { getAccountReference } from '@/backend/record-documents';
 import { readRecords, writeRecords, writeRoute } from '@/backend/records';
-import { createTestDependencies, createTestUser } from '@/tests/support/emulator';
+import { createTestClient, createTestDependencies, createTestUser } from '@/tests/support/emulator';
 import { createRun } from '@/tests/support/records';
+import { findDeletedAccountsContract } from '@/types/functions/account';
 
 let dependencies;
 let userId;
@@ -67,4 +68,22 @@ test('can be retried after a failure', async () => {
 test('refuses a write from a request that was verified before the deletion', async () => {
   await deleteUser();
   await expect(writeRun(userId)).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
+test('a signed-out phone learns which of its accounts was deleted', async () => {
+  const other = await createTestUser();
+  await writeRun(other.userId);
+  await deleteUser();
+  const userIds = [userId, other.userId, 'unknown'];
+  expect(await createTestClient().functions.call(findDeletedAccountsContract, { userIds })).toEqual(
+    { deletedUserIds: [userId] },
+  );
+});
+
+test('an account whose deletion failed is not reported as deleted', async () => {
+  jest.spyOn(dependencies.auth, 'deleteUser').mockRejectedValueOnce(new Error('Auth is down.'));
+  await expect(deleteUser()).rejects.toThrow('Auth is down.');
+  expect(await findDeletedAccounts(dependencies, { userIds: [userId] })).toEqual({
+    deletedUserIds: [],
+  });
 });

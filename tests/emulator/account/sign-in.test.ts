@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createFakeSocialSignInService } from '@/dev/social-sign-in.fake';
+import { createFakeCredential } from '@/dev/social-credential.fake';
 import { createAuthService } from '@/lib/services/auth.real';
 import { createTestClient, createTestDependencies, readEmails } from '@/tests/support/emulator';
 import { requestCodeContract, verifyCodeContract } from '@/types/functions/account';
@@ -20,7 +20,7 @@ async function signInWithCode(typedEmail = email) {
 }
 
 async function signInWithProvider(provider, credentialFields = {}) {
-  const credential = await createFakeSocialSignInService(email).requestCredential(provider);
+  const credential = createFakeCredential(provider, email);
   const auth = createAuthService(createTestClient().firebaseAuth);
   return auth.signIn({ ...credential, ...credentialFields });
 }
