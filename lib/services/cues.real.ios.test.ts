@@ -1,10 +1,10 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
-import { speak } from 'expo-speech';
+import { speak, stop } from 'expo-speech';
 
 import { createCueService } from './cues.real';
 
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(), setIsAudioActiveAsync: jest.fn() }));
-jest.mock('expo-speech', () => ({ speak: jest.fn() }));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -47,6 +47,12 @@ it('restores the music when an utterance never reports its end', async () => {
   await speakAll('Trote.');
   await jest.advanceTimersByTimeAsync(20_000);
   expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(false);
+});
+
+it('cancels an utterance that never reports its end', async () => {
+  await speakAll('Trote.');
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(stop).toHaveBeenCalledTimes(1);
 });
 
 it('speaks the next cue after the audio session was refused', async () => {

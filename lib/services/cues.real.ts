@@ -1,5 +1,5 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
-import { getAvailableVoicesAsync, speak } from 'expo-speech';
+import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 import { Platform, Vibration } from 'react-native';
 
 import { createSerialQueue } from '@/lib/domain/serial-queue';
@@ -7,12 +7,12 @@ import { createSerialQueue } from '@/lib/domain/serial-queue';
 import type { CueService } from './cues';
 
 const VIBRATION_PATTERN_MS = { ios: [0, 600], android: [0, 300, 150, 300] };
-// A phone call can interrupt an utterance without any callback.
+// A phone call can interrupt an utterance without any callback, and later ones queue behind it.
 const UTTERANCE_TIMEOUT_MS = 20_000;
 
 function speakUntilDone(text: string): Promise<void> {
   return new Promise((resolve) => {
-    const timeout = setTimeout(resolve, UTTERANCE_TIMEOUT_MS);
+    const timeout = setTimeout(() => resolve(stop()), UTTERANCE_TIMEOUT_MS);
     const handleEnd = (): void => {
       clearTimeout(timeout);
       resolve();

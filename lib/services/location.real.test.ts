@@ -9,7 +9,6 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location/src/Location.types'),
   Accuracy: jest.requireActual('expo-location/src/Location.types').LocationAccuracy,
   ActivityType: jest.requireActual('expo-location/src/Location.types').LocationActivityType,
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
@@ -38,13 +37,23 @@ async function deliverTaskEvent(body) {
 it.each([
   ['granted', { ...GRANTED, ...PRECISE[Platform.OS] }, true],
   ['approximate', { ...GRANTED, ...APPROXIMATE[Platform.OS] }, true],
-  ['denied', { status: 'denied', granted: false }, true],
-  ['undetermined', { status: 'undetermined', granted: false }, true],
+  ['denied', { status: 'denied', granted: false, canAskAgain: false }, true],
+  ['undetermined', { status: 'undetermined', granted: false, canAskAgain: true }, true],
   ['servicesOff', { ...GRANTED, ...PRECISE[Platform.OS] }, false],
 ])('reports access as %s', async (access, permission, areServicesOn) => {
   Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
   Location.hasServicesEnabledAsync.mockResolvedValue(areServicesOn);
   expect(await service.getAccess()).toBe(access);
+});
+
+it('offers the prompt again when a one-time grant has expired', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: false,
+    canAskAgain: true,
+  });
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  expect(await service.getAccess()).toBe('undetermined');
 });
 
 it('starts undeferred 1 Hz updates that never pause, with a foreground service', async () => {

@@ -6,7 +6,6 @@ import {
   hasStartedLocationUpdatesAsync,
   type LocationObject,
   type LocationPermissionResponse,
-  PermissionStatus,
   requestForegroundPermissionsAsync,
   startLocationUpdatesAsync,
   stopLocationUpdatesAsync,
@@ -45,8 +44,8 @@ function toFix({ timestamp, coords }: LocationObject): LocationFix {
 async function resolveAccess(permission: LocationPermissionResponse): Promise<LocationAccess> {
   // iOS reports a denial while location is off, and Android starts updates without an error.
   if (!(await hasServicesEnabledAsync())) return 'servicesOff';
-  if (permission.status === PermissionStatus.UNDETERMINED) return 'undetermined';
-  if (!permission.granted) return 'denied';
+  // Android reports an expired one-time grant as a denial, although it would prompt again.
+  if (!permission.granted) return permission.canAskAgain ? 'undetermined' : 'denied';
   const isPrecise = permission.android?.accuracy === 'fine' || permission.ios?.accuracy === 'full';
   return isPrecise ? 'granted' : 'approximate';
 }

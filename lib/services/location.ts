@@ -1,5 +1,6 @@
 import type { LocationFix } from '@/types/tracking';
 
+/** `undetermined` means that the system can still show its prompt. */
 export type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'approximate' | 'servicesOff';
 
 export interface LocationService {

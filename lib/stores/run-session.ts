@@ -9,7 +9,7 @@ import { batteryGuideSeen } from '@/lib/storage/battery-guide';
 import { appendRunLogEntries, readRunLogEntries } from '@/lib/storage/run-log';
 import type { RunLogEntry, RunSetup } from '@/types/tracking';
 
-import { useDeviceStore } from './device-store';
+import { subscribeToForeground, useDeviceStore } from './device-store';
 import { enqueueTracking, type RunSession, stopSensors, useTrackingStore } from './tracking-store';
 
 // The functions here change the session, so they are called from inside `enqueueTracking`.
@@ -118,9 +118,7 @@ async function handleTimerTick(): Promise<void> {
 
 export function openSession(timeline: Timeline): void {
   const timer = setInterval(() => void enqueueTracking(handleTimerTick), TIMER_INTERVAL_MS);
-  const unsubscribe = useDeviceStore.subscribe(({ isForeground }, previous) => {
-    if (isForeground && !previous.isForeground) publishLiveRun();
-  });
+  const unsubscribe = subscribeToForeground(publishLiveRun);
   useTrackingStore.setState({
     session: {
       timeline,

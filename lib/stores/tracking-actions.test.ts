@@ -110,6 +110,17 @@ describe('recoverRun', () => {
     expect(hasUnsavedRun()).toBe(false);
   });
 
+  it("does not open another account's run for a late location callback", async () => {
+    const defineTask = jest.spyOn(services.location, 'defineTask');
+    defineTrackingTask();
+    await runFor(20);
+    killTracker();
+    await openRecords('runner-2');
+    await recoverRun();
+    await defineTask.mock.lastCall[0]([]);
+    expect(hasUnsavedRun()).toBe(false);
+  });
+
   it('offers the run again when its owner signs back in', async () => {
     await runFor(20);
     await stopTrackingForAccount();

@@ -89,8 +89,8 @@ export function cancelRun(): Promise<void> {
   return enqueueTracking(async () => {
     const runId = getSession()?.timeline.state.setup.runId;
     if (runId === undefined) return;
-    await deleteRunLog(runId);
     await closeSession();
+    await deleteRunLog(runId);
   });
 }
 

@@ -41,6 +41,8 @@ interface TrackingState {
   recording: RunRecording | null;
   /** True while a launch looks for a run in the log. */
   isRecovering: boolean;
+  /** True until a session is closed. A late location callback must not reopen a log after that. */
+  isFreshRuntime: boolean;
 }
 
 export const useTrackingStore = create<TrackingState>(() => ({
@@ -48,6 +50,7 @@ export const useTrackingStore = create<TrackingState>(() => ({
   liveRun: null,
   recording: null,
   isRecovering: false,
+  isFreshRuntime: true,
 }));
 
 /** The location task, the timer and the screen's buttons change the session one at a time. */
@@ -69,7 +72,7 @@ export async function stopSensors(): Promise<void> {
 /** Drops the run from memory and leaves its log as it is. */
 export async function closeSession(recording: RunRecording | null = null): Promise<void> {
   useTrackingStore.getState().session?.stopTimer();
-  useTrackingStore.setState({ session: null, liveRun: null, recording });
+  useTrackingStore.setState({ session: null, liveRun: null, recording, isFreshRuntime: false });
   await stopSensors();
 }
 

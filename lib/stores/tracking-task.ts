@@ -21,7 +21,8 @@ function isAppInForeground(): boolean {
 
 async function handleFixes(fixes: readonly LocationFix[]): Promise<void> {
   const { clock, location } = getServices();
-  if (!getSession() && !useTrackingStore.getState().recording) {
+  const { isFreshRuntime, recording } = useTrackingStore.getState();
+  if (isFreshRuntime && !getSession() && !recording) {
     const setup = await readLatestRunSetup(null);
     if (setup) await restoreRun(setup, isAppInForeground() ? -Infinity : MAX_BACKGROUND_GAP_MS);
   }

@@ -10,8 +10,8 @@ const MIN_PACE_DISTANCE_M = 30;
 
 /** An unknown pace is dimmed, so that it is not read as a figure. */
 export function formatLivePace(paceSecPerKm: number | null): { value: string; color?: string } {
-  if (paceSecPerKm === null) return { value: '-:--', color: colors.textTertiary };
-  return { value: formatPace(paceSecPerKm) };
+  const color = paceSecPerKm === null ? colors.textTertiary : undefined;
+  return { value: formatPace(paceSecPerKm), color };
 }
 
 export function getTotalStats({

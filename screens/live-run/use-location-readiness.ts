@@ -35,8 +35,9 @@ export function useGpsSignal(isEnabled: boolean): GpsSignal {
   const [signal, setSignal] = useState<GpsSignal>('searching');
   useEffect(() => {
     if (!isEnabled) return;
-    const subscription = getServices()
-      .location.watchFixes((fix) => setSignal(getFixSignal(fix)))
+    const { clock, location } = getServices();
+    const subscription = location
+      .watchFixes((fix) => setSignal(getFixSignal(fix, clock.getNowMs())))
       .catch(() => setSignal('weak'));
     return () => {
       void subscription.then((unsubscribe) => unsubscribe?.());

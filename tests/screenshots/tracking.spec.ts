@@ -39,6 +39,8 @@ test('a premium interval workout', async ({ page, app }) => {
   await app.capture('live-interval');
   await app.setDevSettings({ runnerMotion: 'slow', cadence: 'low' });
   await replayUntilText(page, app, 'Cadência baixa', 5);
+  await app.capture('live-low-cadence');
+  await replayUntilText(page, app, 'Acelere', 5);
   await app.capture('live-off-pace');
   await pressButton(page, 'Pular etapa');
   await app.capture('live-recovery');
@@ -56,6 +58,10 @@ test('a free run and its faults', async ({ page, app }) => {
   await pressButton(page, 'Pausar');
   await app.capture('live-paused');
   await pressButton(page, 'Retomar');
+  await app.setDevSettings({ runnerMotion: 'standing' });
+  await replayUntilText(page, app, 'Pausa automática', 10);
+  await app.capture('live-auto-paused');
+  await app.setDevSettings({ runnerMotion: 'workout' });
   await app.setDevSettings({ gpsQuality: 'lost' });
   await replayUntilText(page, app, 'Sinal de GPS fraco');
   await app.capture('live-weak-signal');

@@ -59,7 +59,11 @@ it.each([
   [16, 'fair'],
   [31, 'weak'],
 ])('rates an accuracy of %i m as %s', (accuracyM, signal) => {
-  expect(getFixSignal({ accuracyM })).toBe(signal);
+  expect(getFixSignal({ accuracyM, timestampMs: 0 }, 0)).toBe(signal);
+});
+
+it('rates an accurate fix that is 11 s old as weak', () => {
+  expect(getFixSignal({ accuracyM: 4, timestampMs: 0 }, 11_000)).toBe('weak');
 });
 
 it.each([

@@ -16,15 +16,15 @@ const PACE_TOLERANCE_SEC_PER_KM = 5;
 
 export type GpsSignal = 'searching' | 'strong' | 'fair' | 'weak';
 
-export function getFixSignal(fix: LocationFix | null): GpsSignal {
-  if (!fix) return 'searching';
-  if (!isUsableFix(fix)) return 'weak';
+/** An old fix, such as the cached one that a receiver delivers first, rates as weak. */
+export function getFixSignal(fix: LocationFix, nowMs: number): GpsSignal {
+  if (!isUsableFix(fix) || nowMs - fix.timestampMs > SIGNAL_TIMEOUT_MS) return 'weak';
   return fix.accuracyM <= MAX_STRONG_ACCURACY_M ? 'strong' : 'fair';
 }
 
 export function getRunSignal({ lastUsableFix, clockMs, setup }: RunState): GpsSignal {
-  const fixAgeMs = clockMs - (lastUsableFix?.timestampMs ?? setup.startedAtMs);
-  return fixAgeMs > SIGNAL_TIMEOUT_MS ? 'weak' : getFixSignal(lastUsableFix);
+  if (lastUsableFix) return getFixSignal(lastUsableFix, clockMs);
+  return clockMs - setup.startedAtMs > SIGNAL_TIMEOUT_MS ? 'weak' : 'searching';
 }
 
 /** The last 30 s, or less after a step change so that an interval's pace shows at once. */

@@ -1,6 +1,7 @@
 import { COURSES, createSyntheticTrack } from '@/dev/synthetic-track';
 import { createEntry, replayRun } from '@/tests/support/tracking';
 
+import { applyOffset } from './geometry';
 import { getRunSignal } from './live-metrics';
 import { createRecording, hasSignalGap } from './recording';
 import { isAutoPaused } from './run-state';
@@ -72,6 +73,17 @@ describe('auto-pause', () => {
       distanceM: expect.closeTo(3000),
       movingTimeS: 1200,
     });
+  });
+
+  it('does not take drift during the stop for the departure', () => {
+    // The position drifts 12 m ahead over the 40 s stop.
+    const fixes = createTrack([60, 3], [40, 0], [60, 3]).map((fix, second) => ({
+      ...fix,
+      ...applyOffset(fix, { eastM: 0.3 * Math.min(40, Math.max(0, second - 60)), northM: 0 }),
+      accuracyM: 10,
+      speedMps: null,
+    }));
+    expect(replayRun(fixes).totals.movingTimeS).toBe(120);
   });
 
   it('does not take an unknown speed of 0 for a stop', () => {

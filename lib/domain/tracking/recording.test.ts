@@ -101,6 +101,25 @@ describe('segment results', () => {
     ]);
   });
 
+  it('shares the distance of a tunnel between the steps that it spans', () => {
+    const fixes = createTrack([900, 4]).filter((_, second) => second <= 750 || second >= 830);
+    const entries = [createEntry('tick', 800)];
+    const results = record(fixes, { workout, entries }).segmentResults.slice(2, 4);
+    expect(results.map(roundEffort)).toEqual([
+      [360, 90],
+      [400, 100],
+    ]);
+  });
+
+  it('keeps a skip that was made in a tunnel', () => {
+    const fixes = createTrack([200, 2]).filter((_, second) => second <= 100 || second >= 150);
+    const entries = [createEntry('skipStep', 120)];
+    expect(record(fixes, { workout, entries }).segmentResults[0]).toMatchObject({
+      durationS: 120,
+      isSkipped: true,
+    });
+  });
+
   it('holds a timed warm-up while the runner stands', () => {
     const [warmup] = record(createTrack([300, 2], [60, 0], [400, 2]), { workout }).segmentResults;
     expect(roundEffort(warmup)).toEqual([1200, 600]);

@@ -36,10 +36,13 @@ export interface RunState {
   splitMarks: readonly Totals[];
   lapMarks: readonly Totals[];
   guidance: Guidance;
+  /** `guidance` at the last accepted fix or skip. The next fix advances from here. */
+  lastFixGuidance: Guidance;
   cadence: { sumSpm: number; readingCount: number; lastReadingMs: number };
 }
 
 export function createRunState(setup: RunSetup): RunState {
+  const guidance = createGuidance(setup);
   return {
     setup,
     status: 'running',
@@ -53,7 +56,8 @@ export function createRunState(setup: RunSetup): RunState {
     route: null,
     splitMarks: [],
     lapMarks: [],
-    guidance: createGuidance(setup),
+    guidance,
+    lastFixGuidance: guidance,
     cadence: { sumSpm: 0, readingCount: 0, lastReadingMs: setup.startedAtMs },
   };
 }
@@ -104,10 +108,23 @@ function applyFix(state: RunState, fix: UsableFix): RunState {
     movingTimeS: state.totals.movingTimeS + getMovingTimeCorrectionS(state, motion),
     activeTimeS: state.totals.activeTimeS,
   };
-  const next = { ...state, motion, totals, lastFixTotals: totals, lastUsableFix: fix };
-  if (stopStart) {
-    return { ...next, route: keptRoute, guidance: rewindGuidance(state.guidance, totals) };
-  }
+  // Steps that the clock ended during a signal gap end again, with their share of its distance.
+  const guidance = advanceGuidance(
+    stopStart ? rewindGuidance(state.guidance, totals) : state.lastFixGuidance,
+    state.lastFixTotals,
+    totals,
+  );
+  const next = {
+    ...state,
+    motion,
+    totals,
+    guidance,
+    lastFixTotals: totals,
+    lastFixGuidance: guidance,
+    lastUsableFix: fix,
+  };
+  if (stopStart) return { ...next, route: keptRoute };
+
   const point = {
     timestampMs: fix.timestampMs,
     lat: fix.lat,
@@ -141,8 +158,10 @@ function applyEntry(state: RunState, entry: RunLogEntry): RunState {
     case 'lap':
       if (state.lapMarks.length >= MAX_LAP_MARK_COUNT) return state;
       return { ...state, lapMarks: [...state.lapMarks, state.totals] };
-    case 'skipStep':
-      return { ...state, guidance: skipStep(state.guidance, state.totals) };
+    case 'skipStep': {
+      const guidance = skipStep(state.guidance, state.totals);
+      return { ...state, guidance, lastFixGuidance: guidance };
+    }
     case 'mute':
     case 'unmute':
       return { ...state, isVoiceOn: entry.kind === 'unmute' };

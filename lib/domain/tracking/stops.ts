@@ -65,11 +65,22 @@ export function findStopStart(last: Sample): Sample | null {
   return null;
 }
 
-function findMovementStart(sample: Sample, stopStart: Sample): Sample {
-  const { previous } = sample;
-  const wasMoving =
-    sample !== stopStart && previous && isMovingStep(previous, sample, sample.jitterM);
-  return wasMoving ? findMovementStart(previous, stopStart) : sample;
+/**
+ * The sample from which the runner got farthest ahead of 0.5 m/s. Going back into the stop adds
+ * time but no displacement, and going forward drops real movement.
+ */
+function findMovementStart(stopStart: Sample, last: Sample): Sample {
+  let start = last;
+  let maxExcessM = 0;
+  for (let next = last; next !== stopStart && next.previous; next = next.previous) {
+    const sample = next.previous;
+    const excessM = getDistanceM(sample, last) - STOP_SPEED_MPS * getElapsedS(sample, last);
+    if (excessM > maxExcessM) {
+      start = sample;
+      maxExcessM = excessM;
+    }
+  }
+  return start;
 }
 
 /** The sample at which the runner left the stop, once drift cannot explain the displacement. */
@@ -83,7 +94,7 @@ export function findDeparture(stopStart: Sample, last: Sample): Sample | null {
     const distanceM = getDistanceM(sample, last);
     const elapsedS = getElapsedS(sample, last);
     if (distanceM >= radiusM) {
-      return distanceM >= STOP_SPEED_MPS * elapsedS ? findMovementStart(sample, stopStart) : null;
+      return distanceM >= STOP_SPEED_MPS * elapsedS ? findMovementStart(stopStart, last) : null;
     }
     if (sample === stopStart || STOP_SPEED_MPS * elapsedS > radiusM) return null;
   }
