@@ -4,6 +4,7 @@ import { getRecords, saveRecord } from '@/lib/stores/record-store';
 import { createSettings, WITHDRAWN_CONSENT } from '@/tests/support/coach-records';
 import { createProfile, createRun } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
+import { syncPushContract } from '@/types/functions/sync';
 
 const USER = {
   id: 'runner-1',
@@ -14,13 +15,13 @@ const USER = {
 };
 
 async function renderProfile(records = {}, settings = {}) {
-  const { user } = await renderApp({
+  const { user, services } = await renderApp({
     url: '/profile',
     records: { user: USER, profile: createProfile(), ...records },
     settings,
   });
   const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
-  return { user, pressButton };
+  return { user, services, pressButton };
 }
 
 async function editField(label, text) {
@@ -43,6 +44,16 @@ it.each([
   await renderProfile();
   fireEvent(await screen.findByLabelText(label), 'valueChange', false);
   await waitFor(() => expect(getRecords().settings.get('current')?.[setting]).toBe(false));
+});
+
+it('pushes a changed switch to the server', async () => {
+  const { services } = await renderProfile();
+  fireEvent(await screen.findByLabelText('Avisos por voz'), 'valueChange', false);
+  await waitFor(() =>
+    expect(services.functions.getInputs(syncPushContract)).toMatchObject([
+      { changes: [{ collection: 'settings', data: { audioCues: false } }] },
+    ]),
+  );
 });
 
 it.each([

@@ -15,7 +15,7 @@ export const profile = {
     audioCues: 'Avisos por voz',
     audioCuesDescription: 'Etapas do treino, parciais e ritmo',
     autoPause: 'Pausa automática',
-    autoPauseDescription: 'O tempo para com você',
+    autoPauseDescription: 'Pausa quando você para',
     units: 'Unidades',
     unitsValue: 'Quilômetros',
   },

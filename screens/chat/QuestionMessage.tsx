@@ -61,6 +61,11 @@ export function QuestionMessage({ question }: { question: ChatMessage }): ReactE
 const styles = StyleSheet.create({
   status: { justifyContent: 'flex-end' },
   pending: { marginTop: spacing.xs },
-  retry: { alignSelf: 'flex-end', justifyContent: 'center', minHeight: sizes.touchTarget },
+  retry: {
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   link: { textDecorationLine: 'underline' },
 });

@@ -67,6 +67,7 @@ test('reminder and health settings', async ({ page, app }) => {
   }
 
   await app.open({ persona: 'free', records: { settings: createSettings() } });
+  await page.setViewportSize({ width: 360, height: 640 });
   await page
     .getByText('Quer um lembrete')
     .evaluate((title) => title.scrollIntoView({ block: 'start' }));
