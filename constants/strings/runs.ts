@@ -34,7 +34,7 @@ export const runs = {
       longest: 'Mais longa',
     },
     explanation:
-      'Vale o seu trecho mais rápido em cada distância, sem as pausas. Um recorde errado sai quando você exclui a corrida dele.',
+      'Vale o seu trecho mais rápido em cada distância, sem as pausas. Para tirar um recorde errado, exclua a corrida.',
     fromAveragePace: 'Tempos calculados pelo ritmo médio desta corrida.',
   },
   rating: {
