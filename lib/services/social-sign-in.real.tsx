@@ -1,12 +1,19 @@
-import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
+import {
+  AppleAuthenticationButton,
+  AppleAuthenticationButtonStyle,
+  AppleAuthenticationButtonType,
+  AppleAuthenticationScope,
+  signInAsync,
+} from 'expo-apple-authentication';
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 
+import { sizes } from '@/constants/theme';
 import { OAUTH_REDIRECT_PATH } from '@/lib/domain/oauth-redirect';
 
-import { NativeAppleButton } from './apple-button.real';
-import type { SocialCredential, SocialSignInService } from './social-sign-in';
+import type { AppleButtonProps, SocialCredential, SocialSignInService } from './social-sign-in';
 
 const GOOGLE_ENDPOINTS = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
@@ -84,13 +91,25 @@ async function requestAppleCredential(): Promise<SocialCredential | null> {
   }
 }
 
+function AppleButton({ onPress }: AppleButtonProps): ReactElement {
+  return (
+    <AppleAuthenticationButton
+      buttonType={AppleAuthenticationButtonType.CONTINUE}
+      buttonStyle={AppleAuthenticationButtonStyle.WHITE}
+      cornerRadius={sizes.button / 2}
+      style={{ height: sizes.button }}
+      onPress={onPress}
+    />
+  );
+}
+
 export function createSocialSignInService(options: SocialSignInOptions): SocialSignInService {
   return {
     providers: [
       ...(options.googleClientId === null ? [] : (['google'] as const)),
       ...(Platform.OS === 'ios' ? (['apple'] as const) : []),
     ],
-    AppleButton: NativeAppleButton,
+    AppleButton,
     requestCredential: (provider) =>
       provider === 'google' ? requestGoogleCredential(options) : requestAppleCredential(),
   };
