@@ -21,6 +21,7 @@ const SERVER_PATHS = [
   'users/owner/quotas/chat',
   'users/owner/billing/current',
   'users/owner/coachReplies/message-1',
+  'users/owner/planOutlines/plan-1',
 ];
 const DENIED = { code: 'permission-denied' };
 
