@@ -27,7 +27,7 @@ export function WorkoutRow({ workout, trailing, onPress }: WorkoutRowProps): Rea
   const { icon, color } = WORKOUT_APPEARANCE[getWorkoutCategory(workout)];
   const title = getWorkoutTitle(workout);
   // The title of an interval session is only its repeats, and a row has no chip to name the type.
-  const needsTypeName = workout.type === 'intervals' && workout.paceZone !== 'threshold';
+  const needsTypeName = workout.type === 'intervals' && workout.paceZone === 'interval';
   const content = (
     <>
       <IconDisc icon={icon} color={color} />

@@ -28,9 +28,13 @@ test('titles hard workouts by their repeats', () => {
     'Fartlek 8 × 30 s',
     'Fartlek 7 × 1 min',
     '4 × 400 m',
-    'Fartlek 4 × 2 min',
+    'Fartlek 5 × 2 min',
     'Limiar 4 × 3 min',
   ]);
+});
+
+test('titles the race week’s rehearsal by its pace', () => {
+  expect(getWorkoutTitle(createDraft().workouts.at(-3))).toBe('Ritmo de prova 3 × 400 m');
 });
 
 test.each([

@@ -76,6 +76,7 @@ export function getWorkoutTitle(workout: Workout): string {
   const repeats = t('workoutText.titles.repeats', { repeatCount: main.repeat, amount });
   if (workout.type === 'fartlek') return t('workoutText.titles.fartlek', { repeats });
   if (workout.type === 'intervals') {
+    if (workout.paceZone === 'race') return t('workoutText.titles.racePace', { repeats });
     return workout.paceZone === 'threshold'
       ? t('workoutText.titles.threshold', { repeats })
       : repeats;
@@ -91,6 +92,7 @@ function getPurposeKey(workout: Workout): keyof typeof workoutText.purposes {
   const main = findMainSegment(workout);
   if (!main) return 'rest';
   if (workout.isRace) return isEffortBased(workout) ? 'runWalkRace' : 'race';
+  if (workout.paceZone === 'race') return 'racePace';
   if (workout.type === 'intervals') {
     if (workout.paceZone === 'threshold') return 'threshold';
     return getStepDurationS(main) <= MAX_SHORT_INTERVAL_S ? 'shortIntervals' : 'longIntervals';

@@ -33,8 +33,14 @@ test.each([
   ['the long run’s extra time', {}, /menos o longão, que chega a 1 h 15 min/],
   ['an injury warning', { injuries: ['knee'] }, 'Cuidado: joelho'],
   ['a referral for chest pain', { injuries: ['chest'] }, /avaliação médica/],
+  ['a referral for described chest pain', { injuryNotes: 'Aperto no peito' }, /avaliação médica/],
   ['the effect of age', { age: 62 }, /mais suaves.*no máximo um treino forte/],
   ['the effect of weight', { level: 'under5k', weightKg: 95 }, /poupar as articulações/],
+  [
+    'advice against a marathon under 18',
+    { level: 'over10k', goal: 'marathon', preferredDays: [2, 4, 5, 0], age: 17 },
+    /maratona antes dos 18 anos/,
+  ],
   ['the cost of adjacent days', { preferredDays: [6, 0] }, /o plano não tem tiros/],
 ])('shows %s', async (_, answers, text) => {
   await renderOverview({ answers });

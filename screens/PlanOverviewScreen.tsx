@@ -2,6 +2,7 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Info from 'lucide-react-native/icons/info';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +36,8 @@ import { PlanSummary } from './plan-creation/PlanSummary';
 import { RaceDateTooClose } from './plan-creation/RaceDateTooClose';
 import { ReadinessCard } from './plan-creation/ReadinessCard';
 import { WorkoutPreviewSheet } from './plan-creation/WorkoutPreviewSheet';
+
+const MIN_MARATHON_AGE = 18;
 
 function OutdatedDraftBanner(): ReactElement {
   const { t } = useTranslation();
@@ -84,6 +87,9 @@ function DraftOverview({ plan }: { plan: Plan }): ReactElement {
         <Banner icon={Info} color={colors.long} message={t('planCreation.overview.refusal')} />
       )}
       {isOutdated && <OutdatedDraftBanner />}
+      {plan.goal === 'marathon' && plan.profile.age < MIN_MARATHON_AGE && (
+        <Banner icon={TriangleAlert} message={t('planCreation.overview.minorMarathon')} />
+      )}
       {!isReady && readinessCard}
       <InjuryWarning plan={plan} />
       <WeeklyVolumeChart workouts={workouts} />

@@ -22,7 +22,8 @@ const VALID_ANSWERS = {
 function renderStep(step, changes = {}) {
   return renderApp({
     url: `/quiz/${step}`,
-    prepare: () => savedQuizDraft.write(USER_ID, { ...VALID_ANSWERS, ...changes }),
+    prepare: () =>
+      savedQuizDraft.write(USER_ID, { ...VALID_ANSWERS, ...changes, profileUpdatedAt: null }),
   });
 }
 
@@ -64,6 +65,11 @@ it('shows the stored answers after a restart', async () => {
 it('disables fewer than 4 days for the marathon', async () => {
   await renderStep('days', { goal: 'marathon' });
   expect(await screen.findByRole('radio', { name: '3 dias por semana' })).toBeDisabled();
+});
+
+it('explains at once a goal that an earlier answer has ruled out', async () => {
+  await renderStep('goal', { level: 'never' });
+  expect(await screen.findByText(/ainda não é segura para o seu nível/)).toBeOnTheScreen();
 });
 
 it('saves the profile on submit', async () => {

@@ -31,6 +31,13 @@ const TRAILING_ERRORS: readonly AnswerError[] = [
   'guardianConsentMissing',
 ];
 
+/** Shown at once, since another step or the passing of time causes them. */
+const INDIRECT_ERRORS: readonly AnswerError[] = [
+  'goalAboveLevel',
+  'raceDateInvalid',
+  'dayCountTooLow',
+];
+
 export function QuizScreen(): ReactElement {
   const { t } = useTranslation();
   const step = quizStepSchema.catch('level').parse(useLocalSearchParams().step);
@@ -86,7 +93,7 @@ export function QuizScreen(): ReactElement {
       <StepFields
         step={step}
         answers={answers}
-        shownErrors={areErrorsShown ? errors : []}
+        shownErrors={errors.filter((error) => areErrorsShown || INDIRECT_ERRORS.includes(error))}
         onChange={(changes) => void updateAnswers(changes).catch(showFailureToast)}
       />
     </Screen>

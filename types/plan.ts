@@ -11,7 +11,7 @@ export type Phase = z.infer<typeof phaseSchema>;
 const readinessSchema = z.enum(['ready', 'runWalk', 'notReady']);
 export type Readiness = z.infer<typeof readinessSchema>;
 
-const paceZoneSchema = z.enum(['threshold', 'interval']);
+const paceZoneSchema = z.enum(['threshold', 'interval', 'race']);
 export type PaceZone = z.infer<typeof paceZoneSchema>;
 
 export const workIntervalSchema = z.enum([
@@ -29,7 +29,7 @@ export type WorkInterval = z.infer<typeof workIntervalSchema>;
 
 const hardWorkoutOutlineSchema = z.object({
   type: z.enum(['intervals', 'fartlek']),
-  paceZone: paceZoneSchema,
+  paceZone: paceZoneSchema.exclude(['race']),
   repeatCount: z.int().min(3).max(12),
   workInterval: workIntervalSchema,
   recoveryS: z.literal([60, 90, 120, 180]),

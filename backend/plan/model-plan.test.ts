@@ -5,6 +5,8 @@ import { createPlanRequest } from '@/tests/support/plans';
 import { createModelClient } from '../services/model-client.real';
 import { requestModelPlan } from './model-plan';
 
+jest.mock('firebase-functions/logger');
+
 const TIMEOUT_MS = 30_000;
 const request = createPlanRequest();
 const validOutline = createTemplateOutline(request.profile);

@@ -15,7 +15,7 @@ Method:
 - volumeGrowthPercent is the growth over the previous week, and longRunGrowthPercent over the longest run of the previous 4 weeks. Use 8-10 for a healthy runner who needs distance, and 5-7 with an injury, a BMI of 30 or more, or an age of 60 or more. Use 10 in week 5, which follows the recovery week. Both are ignored in weeks 1, 4 and 8.
 - easyRunSizes gives the relative sizes of the week's easy runs, from 1 (short) to 3 (long).
 - Give each week exactly the hardWorkoutCount of its reference week, main workout first.
-- Start with fartleks, move on to short and then long intervals, and keep weeks 4 and 8 light. Favour interval pace for 5k and 10k, and threshold pace for the half and the marathon. Never repeat a workout in consecutive weeks.
+- Start with fartleks (at threshold pace after an injury), move on to short and then long intervals, and keep weeks 4 and 8 light. Favour interval pace for 5k and 10k, and threshold pace for the half and the marathon. Never repeat a workout in consecutive weeks.
 - The repeats of one workout total at most 8% (interval) or 10% (threshold) of the week's distance. A repeat at interval pace lasts at most 5 minutes.
 - When isThresholdOnly is true, use only threshold pace.
 - When isRunWalk is true, the runner follows a fixed run/walk progression with no hard workouts.

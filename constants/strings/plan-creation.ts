@@ -4,7 +4,7 @@ export const planCreation = {
     message:
       'Para montar o plano e responder no chat, enviamos alguns dados a um serviço de IA parceiro.',
     sentTitle: 'O que é enviado',
-    sent: 'Nível, meta, dias e tempo de treino, idade, peso, altura, sexo, lesões e o que você escrever. No chat, também o plano e o resumo das suas corridas.',
+    sent: 'Nível, marcas recentes, meta, dias e tempo de treino, idade, peso, altura, sexo, lesões e o que você escrever. No chat, também o plano e o resumo das suas corridas.',
     withheldTitle: 'O que nunca é enviado',
     withheld: 'O nome e o e-mail da sua conta e os seus trajetos.',
     choice:
@@ -78,6 +78,7 @@ export const planCreation = {
     hoursAndMinutes: '{{hours}}h{{minutes}}',
     refusal:
       'A IA não entregou um plano válido, então montamos o plano básico com as suas respostas.',
+    minorMarathon: 'Não recomendamos a maratona antes dos 18 anos. Converse com um médico.',
     week: 'Semana {{week}}',
     weekPhase: ' · {{phase}}',
     outdated: {
@@ -153,12 +154,13 @@ export const planCreation = {
       measured: 'O seu tempo de prova já mostra a sua forma, sem desconto pela idade.',
       slower: 'Os ritmos ficam mais suaves, porque o fôlego máximo cai com a idade.',
       singleHard: 'Há no máximo um treino forte por semana, para dar tempo de recuperar.',
-      minorMarathon: 'Não recomendamos a maratona antes dos 18 anos. Converse com um médico.',
     },
     body: {
       title: '{{weight}} kg e {{height}} m',
       unchanged: 'O seu peso e a sua altura não pedem um começo mais leve.',
       shorterStart: 'O plano começa com treinos mais curtos, para poupar as articulações.',
+      easyStart:
+        'O plano começa mais curto e sem treino forte até a semana 3, para poupar as articulações.',
       slower: 'Os ritmos ficam um pouco mais suaves, para poupar as articulações.',
       measured: 'A sua experiência e o seu tempo de prova dispensam um começo mais leve.',
     },
@@ -167,7 +169,8 @@ export const planCreation = {
       runWalk: 'A semana 1 é mais curta e não tem longão.',
       general:
         'A semana 1 é mais curta e toda leve. Treino forte, só a partir da semana 3 e no máximo um por semana.',
-      paceRelated: 'Eles ficam no ritmo de limiar, porque essa lesão piora com a velocidade.',
+      paceRelated:
+        'O ritmo não passa do limiar (firme, mas controlado), porque essa lesão piora com a velocidade.',
     },
     adjacentDays: {
       title: 'Dias seguidos',

@@ -5,6 +5,7 @@ export const workoutText = {
     continuous: '{{amount}} de corrida',
     repeats: '{{repeatCount}} × {{amount}}',
     threshold: 'Limiar {{repeats}}',
+    racePace: 'Ritmo de prova {{repeats}}',
     fartlek: 'Fartlek {{repeats}}',
     race: 'Prova de {{distance}}',
   },
@@ -18,6 +19,7 @@ export const workoutText = {
       'Tiros são trechos rápidos com pausa: os curtos dão velocidade e soltam a passada.',
     longIntervals: 'Tiros são trechos rápidos com pausa: os longos aumentam o seu fôlego máximo.',
     threshold: 'O limiar é um ritmo forte, mas controlado, que ensina a sustentar a velocidade.',
+    racePace: 'Ensaie o ritmo da prova em trechos curtos e termine com vontade de correr mais.',
     shortFartlek: 'Fartlek é brincar com o ritmo: acelerações curtas deixam a passada mais solta.',
     longFartlek:
       'Fartlek é brincar com o ritmo: alterne forte e leve para ganhar fôlego sem parar.',

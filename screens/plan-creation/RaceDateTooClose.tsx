@@ -22,7 +22,7 @@ export function RaceDateTooClose({ raceDate }: { raceDate: CalendarDate }): Reac
       <Button
         label={t('planCreation.raceDateTooClose.chooseDate')}
         variant="secondary"
-        onPress={() => router.replace('/quiz')}
+        onPress={() => router.replace('/quiz/goal')}
       />
     </GenerationLayout>
   );

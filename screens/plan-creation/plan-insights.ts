@@ -30,8 +30,6 @@ interface PlanInsight {
   description: string;
 }
 
-const MIN_MARATHON_AGE = 18;
-
 function describeExperience(profile: TrainingProfile): string {
   if (needsRunWalk(profile)) return t('planCreation.insights.experience.runWalk');
   const pace = formatPaceRange(getTrainingPaces(profile).easy);
@@ -62,10 +60,7 @@ function describeTime({ sessionMinutes }: TrainingProfile, longRuns: readonly Wo
 }
 
 function describeAge(profile: TrainingProfile): string {
-  const { age, goal, recentRace } = profile;
-  if (goal === 'marathon' && age < MIN_MARATHON_AGE) {
-    return t('planCreation.insights.age.minorMarathon');
-  }
+  const { age, recentRace } = profile;
   if (getAgeVdotRatio(age) === 1) return t('planCreation.insights.age.unchanged');
   if (needsRunWalk(profile)) return t('planCreation.insights.age.runWalk');
   const paces = t(`planCreation.insights.age.${recentRace ? 'measured' : 'slower'}`);
@@ -76,7 +71,8 @@ function describeAge(profile: TrainingProfile): string {
 
 function describeBody(profile: TrainingProfile): string {
   if (!hasHighBmi(profile)) return t('planCreation.insights.body.unchanged');
-  if (isHighBmiNovice(profile)) return t('planCreation.insights.body.shorterStart');
+  if (needsRunWalk(profile)) return t('planCreation.insights.body.shorterStart');
+  if (isHighBmiNovice(profile)) return t('planCreation.insights.body.easyStart');
   return t(`planCreation.insights.body.${profile.recentRace ? 'measured' : 'slower'}`);
 }
 

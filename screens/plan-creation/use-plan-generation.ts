@@ -16,7 +16,12 @@ function classifyFailure(error: unknown): GenerationFailure {
   return useDeviceStore.getState().isOnline ? 'unavailable' : 'offline';
 }
 
-/** Saves a draft and opens the overview, unless `signal` is aborted while the model works. */
+function openOverview(isRefused: boolean, signal: AbortSignal): void {
+  if (signal.aborted) return;
+  router.replace({ pathname: OVERVIEW_PATH, params: isRefused ? { notice: 'refused' } : {} });
+}
+
+/** Saves a draft and opens the overview, unless `signal` is aborted first. */
 async function generateDraft(usesAi: boolean, planId: string, signal: AbortSignal): Promise<void> {
   if (usesAi && !useDeviceStore.getState().isOnline) {
     throw new FunctionCallError('network', 'The device is offline.');
@@ -24,8 +29,7 @@ async function generateDraft(usesAi: boolean, planId: string, signal: AbortSigna
   const result = usesAi ? await requestAiPlan(planId) : null;
   if (signal.aborted) return;
   await (result?.status === 'generated' ? saveDraftPlan(result) : saveTemplateDraft());
-  const params = result?.status === 'refused' ? { notice: 'refused' } : {};
-  router.replace({ pathname: OVERVIEW_PATH, params });
+  openOverview(result?.status === 'refused', signal);
 }
 
 interface PlanGeneration {

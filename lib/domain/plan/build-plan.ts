@@ -4,17 +4,18 @@ import {
   PLAN_WEEK_COUNT,
   type PlanOutline,
   type PlanWithWorkouts,
-  type Readiness,
+  type Workout,
 } from '@/types/plan';
 import type { Instant } from '@/types/primitives';
-import { type Goal, trainingProfileSchema } from '@/types/profile';
+import { type TrainingProfile, trainingProfileSchema } from '@/types/profile';
 
 import { expandOutline, type ExpansionRequest } from './expand-outline';
 import { needsRunWalk } from './health-conditions';
 import { getTrainingPaces } from './paces';
-import { isMarathonTaperWeek, RACE_WEEK, RECOVERY_WEEK } from './plan-limits';
+import { isEarlyTaperWeek, RACE_WEEK, RECOVERY_WEEK } from './plan-limits';
 import { predictFinishTime } from './prediction';
 import { getMidPace } from './segments';
+import { getLongestDistanceM, groupWorkoutsByWeek } from './weeks';
 
 export interface PlanRequest extends ExpansionRequest {
   userId: string;
@@ -22,12 +23,22 @@ export interface PlanRequest extends ExpansionRequest {
 }
 
 /** The lighter weeks are fixed, so an outline can neither hide one nor claim another. */
-function getPhase(proposed: Phase, week: number, goal: Goal, readiness: Readiness): Phase {
-  if (week === RECOVERY_WEEK) return 'recovery';
-  if (week === RACE_WEEK || isMarathonTaperWeek(goal, week)) {
-    return readiness === 'notReady' ? 'recovery' : 'taper';
-  }
-  return proposed === 'recovery' || proposed === 'taper' ? 'build' : proposed;
+function listPhases(
+  outline: PlanOutline,
+  profile: TrainingProfile,
+  workouts: readonly Workout[],
+): Phase[] {
+  const weeks = groupWorkoutsByWeek(workouts);
+  const hasRace = workouts.some(({ isRace }) => isRace);
+  return outline.weeks.map(({ phase }, weekIndex) => {
+    const week = weekIndex + 1;
+    const previousLongRunM = getLongestDistanceM(weeks[weekIndex - 1] ?? []);
+    if (week === RECOVERY_WEEK) return 'recovery';
+    if (week === RACE_WEEK || isEarlyTaperWeek(profile, week, previousLongRunM)) {
+      return hasRace ? 'taper' : 'recovery';
+    }
+    return phase === 'recovery' || phase === 'taper' ? 'build' : phase;
+  });
 }
 
 /** A draft plan and its workouts. */
@@ -50,9 +61,7 @@ export function buildPlan(
     baselinePaceSecPerKm: needsRunWalk(profile)
       ? null
       : Math.round(getMidPace(getTrainingPaces(profile).easy)),
-    phases: outline.weeks.map(({ phase }, index) =>
-      getPhase(phase, index + 1, profile.goal, readiness),
-    ),
+    phases: listPhases(outline, profile, workouts),
     readiness,
     prediction: readiness === 'ready' ? predictFinishTime(profile) : null,
     profile: trainingProfileSchema.parse(profile),

@@ -5,8 +5,8 @@ import { isHardWorkout, isWalk } from './segments';
 /** Perceived effort on the RPE scale, 1 to 10. */
 const EXPECTED_EFFORT = { walk: 2, easy: 3, runWalk: 4, long: 5, race: 9 };
 const EXPECTED_HARD_EFFORT = {
-  fartlek: { threshold: 6, interval: 7 },
-  intervals: { threshold: 7, interval: 8 },
+  fartlek: { threshold: 6, interval: 7, race: 6 },
+  intervals: { threshold: 7, interval: 8, race: 6 },
 };
 
 export function isWalkOnly({ segments }: Pick<Workout, 'segments'>): boolean {

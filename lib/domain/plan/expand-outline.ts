@@ -12,7 +12,6 @@ import { getTotalDistanceM, getTotalDurationS, isHardWorkout } from './segments'
 import { countDaysAfter } from './training-days';
 import { createTrainingWeek } from './training-week';
 import { getFirstWeekTargets, getNextWeekTargets } from './week-targets';
-import { FINE_STEP_M, ROUND_STEP_M } from './workout-sizes';
 
 export interface ExpansionRequest {
   profile: TrainingProfile;
@@ -32,12 +31,12 @@ function expandWeeks(
   context: PlanContext,
   weekOutlines: readonly WeekOutline[],
   weekdays: readonly number[],
-  easyStepM: number,
+  isVolumeMaximized: boolean,
 ): ExpandedWeeks {
   const weeks: PlannedWorkout[][] = [];
   let readiness: Readiness = 'notReady';
   for (const outline of weekOutlines) {
-    const request = { week: weeks.length + 1, outline, weekdays, easyStepM };
+    const request = { week: weeks.length + 1, outline, weekdays, isVolumeMaximized };
     if (request.week === RACE_WEEK) {
       readiness = assessReadiness(context, weeks);
       weeks.push(createRaceWeek(context, request, weeks, readiness));
@@ -58,11 +57,10 @@ function expandForReadiness(
   weekOutlines: readonly WeekOutline[],
   weekdays: readonly number[],
 ): ExpandedWeeks {
-  const easyStepM = context.isRunWalk ? FINE_STEP_M : ROUND_STEP_M;
-  const asOutlined = expandWeeks(context, weekOutlines, weekdays, easyStepM);
+  const asOutlined = expandWeeks(context, weekOutlines, weekdays, context.isRunWalk);
   if (asOutlined.readiness === 'ready') return asOutlined;
   const steepOutlines = weekOutlines.map((outline) => ({ ...outline, ...MAX_GROWTH }));
-  const steepest = expandWeeks(context, steepOutlines, weekdays, FINE_STEP_M);
+  const steepest = expandWeeks(context, steepOutlines, weekdays, true);
   return isReadinessHigher(steepest.readiness, asOutlined.readiness) ? steepest : asOutlined;
 }
 

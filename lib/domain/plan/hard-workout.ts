@@ -27,19 +27,31 @@ import {
 
 type HardWorkout = Omit<PlannedWorkout, 'weekday'>;
 
+/** Only the race week asks for race pace, so an outline cannot. */
+export interface HardWorkoutRequest extends Omit<HardWorkoutOutline, 'paceZone'> {
+  paceZone: PaceZone;
+}
+
+interface HardWorkoutSize extends WorkoutSize {
+  /** For the warm-up and cool-down together. */
+  maxEasyTimeS: number;
+}
+
 /** Longest first. When a repeat does not fit, the next one is tried. */
 const WORK_LADDERS: Record<'timed' | PaceZone, readonly WorkInterval[]> = {
   timed: ['300s', '180s', '120s', '60s', '30s'],
   interval: ['1000m', '800m', '400m', '200m', '30s'],
   threshold: ['1000m', '800m', '180s', '120s', '60s', '30s'],
+  race: ['1000m', '800m', '400m', '60s', '30s'],
 };
 const MAX_REPEAT_COUNT = 12;
 const MIN_RECOVERY_S = 60;
 const RECOVERY_STEP_S = 30;
 /** Shorter threshold repeats, and the shortest repeats of any zone, are run as a fartlek. */
-const MIN_INTERVALS_REPEAT_S: Record<PaceZone, number> = { threshold: 120, interval: 31 };
+const MIN_INTERVALS_REPEAT_S: Record<PaceZone, number> = { threshold: 120, interval: 31, race: 31 };
 /** Repeats give way to the warm-up and cool-down until these have a fair share of the workout. */
 const PREFERRED_EASY_SHARE = 0.4;
+const SUFFICIENT_EASY_TIME_S = 1200;
 const WARMUP_SHARE = 0.55;
 const ROUND_WARMUP_STEP_S = 300;
 
@@ -56,9 +68,10 @@ function getRecoveryS(requestedS: number, repeatRatio: number): number {
 }
 
 /** The time left for the warm-up and cool-down, in whole minutes. */
-function getEasyTimeS(repeats: readonly Segment[], size: WorkoutSize, easy: PaceRange): number {
+function getEasyTimeS(repeats: readonly Segment[], size: HardWorkoutSize, easy: PaceRange): number {
   const byDistanceS = ((size.maxDistanceM - getTotalDistanceM(repeats)) * getMidPace(easy)) / 1000;
-  return roundDown(Math.min(byDistanceS, size.maxDurationS - getTotalDurationS(repeats)), 60);
+  const byDurationS = size.maxDurationS - getTotalDurationS(repeats);
+  return roundDown(Math.min(byDistanceS, byDurationS, size.maxEasyTimeS), 60);
 }
 
 function addWarmupAndCooldown(repeats: Segment[], easyTimeS: number, easy: PaceRange): Segment[] {
@@ -87,8 +100,8 @@ export function countAllowedRepeats(work: Segment, zone: PaceZone, weekVolumeM: 
  */
 export function createHardWorkout(
   { profile, paces }: PlanContext,
-  outline: HardWorkoutOutline,
-  size: WorkoutSize,
+  outline: HardWorkoutRequest,
+  size: HardWorkoutSize,
   weekVolumeM: number,
 ): HardWorkout | null {
   const paceZone = hasPaceRelatedInjury(profile) ? 'threshold' : outline.paceZone;
@@ -119,7 +132,8 @@ export function createHardWorkout(
       const repeats = [work, recovery].map((segment) => ({ ...segment, repeat }));
       const easyTimeS = getEasyTimeS(repeats, size, paces.easy);
       const easyShare = easyTimeS / (easyTimeS + getTotalDurationS(repeats));
-      if (easyTimeS >= MIN_WARMUP_AND_COOLDOWN_S && easyShare >= PREFERRED_EASY_SHARE) {
+      const isBalanced = easyShare >= PREFERRED_EASY_SHARE || easyTimeS >= SUFFICIENT_EASY_TIME_S;
+      if (easyTimeS >= MIN_WARMUP_AND_COOLDOWN_S && isBalanced) {
         const segments = addWarmupAndCooldown(repeats, easyTimeS, paces.easy);
         return { type, paceZone, isRace: false, segments };
       }

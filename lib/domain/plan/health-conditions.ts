@@ -1,12 +1,15 @@
 import type { BodyArea, TrainingProfile } from '@/types/profile';
 
-import { MIN_WORKOUT_DISTANCE_M } from './workout-sizes';
-
 const HIGH_BMI = 30;
+/** The shortest possible first long run is within 10% of this distance. */
+const MIN_CONTINUOUS_RUN_M = 2200;
+
 const PACE_RELATED_INJURIES: readonly BodyArea[] = ['achilles', 'calf', 'plantarFascia'];
+const PACE_RELATED_NOTES = /aquiles|panturrilha|fasci/i;
 const DOCTOR_REFERRAL_INJURIES: readonly BodyArea[] = ['chest', 'shin'];
+const DOCTOR_REFERRAL_NOTES = /\bpeito(?! do p[eé])|cora[cç][aã]o|card[ií]a|fratura|canel/i;
 const NO_INJURY_NOTES =
-  /^((n[aã]o( tenho| tive)?|nada|nenhuma?|sem)( (les[aã]o|les[oõ]es|dor|dores))?)?[\s.!-]*$/i;
+  /^((n[aã]o|nada|nenhuma?|nunca|sem)( (tenho|tive|sinto|nada|nenhuma?|d[oó]i|dor(es)?|les([aã]o|[oõ]es)))*)?[\s.!-]*$/i;
 
 type InjuryAnswers = Pick<TrainingProfile, 'injuries' | 'injuryNotes'>;
 
@@ -16,13 +19,19 @@ export function hasInjury({ injuries, injuryNotes }: InjuryAnswers): boolean {
 }
 
 /** These injuries follow speed rather than volume. */
-export function hasPaceRelatedInjury({ injuries }: InjuryAnswers): boolean {
-  return injuries.some((area) => PACE_RELATED_INJURIES.includes(area));
+export function hasPaceRelatedInjury({ injuries, injuryNotes }: InjuryAnswers): boolean {
+  return (
+    injuries.some((area) => PACE_RELATED_INJURIES.includes(area)) ||
+    PACE_RELATED_NOTES.test(injuryNotes)
+  );
 }
 
 /** Chest pain, and shin pain, which can come from the bone. */
-export function needsDoctorReferral({ injuries }: InjuryAnswers): boolean {
-  return injuries.some((area) => DOCTOR_REFERRAL_INJURIES.includes(area));
+export function needsDoctorReferral({ injuries, injuryNotes }: InjuryAnswers): boolean {
+  return (
+    injuries.some((area) => DOCTOR_REFERRAL_INJURIES.includes(area)) ||
+    DOCTOR_REFERRAL_NOTES.test(injuryNotes)
+  );
 }
 
 export function hasHighBmi({ weightKg, heightCm }: TrainingProfile): boolean {
@@ -34,7 +43,12 @@ export function isHighBmiNovice(profile: TrainingProfile): boolean {
   return (profile.level === 'never' || profile.level === 'under5k') && hasHighBmi(profile);
 }
 
-/** True for someone who never runs, or who has not lately run as far as the shortest workout. */
+/** A shorter week 1, and no hard workout before week 3. */
+export function needsCautiousStart(profile: TrainingProfile): boolean {
+  return hasInjury(profile) || isHighBmiNovice(profile);
+}
+
+/** True for someone who never runs, or whose longest recent run is too short to build on. */
 export function needsRunWalk({ level, longestRecentRunM }: TrainingProfile): boolean {
-  return level === 'never' || (longestRecentRunM ?? Infinity) < MIN_WORKOUT_DISTANCE_M;
+  return level === 'never' || (longestRecentRunM ?? Infinity) < MIN_CONTINUOUS_RUN_M;
 }

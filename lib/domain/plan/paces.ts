@@ -1,12 +1,14 @@
 import { clampValue } from '@/lib/domain/math';
+import type { PaceZone } from '@/types/plan';
 import { GOAL_DISTANCE_M, type Level, type TrainingProfile } from '@/types/profile';
 
 import { hasHighBmi, needsRunWalk } from './health-conditions';
+import { predictFinishTime } from './prediction';
 import { WALK_PACE_MIN_SEC } from './segments';
-import { calculateVdot, calculateVdotPace } from './vdot';
+import { calculateRaceTimeS, calculateVdot, calculateVdotPace } from './vdot';
 import type { PaceRange } from './workout-sizes';
 
-export type TrainingPaces = Record<'easy' | 'jog' | 'threshold' | 'interval', PaceRange>;
+export type TrainingPaces = Record<'easy' | 'jog' | PaceZone, PaceRange>;
 
 export const WALK_PACE: PaceRange = { paceMinSec: WALK_PACE_MIN_SEC, paceMaxSec: 750 };
 const BEGINNER_JOG_FAST_SEC = 480;
@@ -26,6 +28,8 @@ const HIGH_BMI_VDOT_RATIO = 0.95;
 /** The fractions of VO2max that reproduce Daniels' published paces. */
 const ZONE_FRACTIONS = { easyFast: 0.73, easySlow: 0.63, threshold: 0.88, interval: 0.975 };
 const HARD_PACE_TOLERANCE = 0.025;
+/** Without a race time the race pace is a guess, so its range reaches well to the slow side. */
+const ESTIMATED_RACE_RANGE_RATIO = 1.12;
 const JOG_RANGE_SEC = 60;
 /** Keeps every running segment clear of the pace that marks a walk. */
 const SLOWEST_RUNNING_PACE_MIN_SEC = 600;
@@ -45,7 +49,7 @@ export function getVdot(profile: TrainingProfile): number {
   return clampValue(vdot, MIN_VDOT, MAX_VDOT);
 }
 
-export function createRunningPaceRange(fastSecPerKm: number, slowSecPerKm: number): PaceRange {
+function createRunningPaceRange(fastSecPerKm: number, slowSecPerKm: number): PaceRange {
   return {
     paceMinSec: Math.min(SLOWEST_RUNNING_PACE_MIN_SEC, Math.round(fastSecPerKm)),
     paceMaxSec: Math.round(slowSecPerKm),
@@ -57,7 +61,7 @@ function createHardPaceRange(paceSecPerKm: number): PaceRange {
   return createRunningPaceRange(paceSecPerKm - marginSec, paceSecPerKm + marginSec);
 }
 
-export function getVdotPaces(vdot: number): TrainingPaces {
+export function getVdotPaces(vdot: number): Omit<TrainingPaces, 'race'> {
   const easy = createRunningPaceRange(
     calculateVdotPace(vdot, ZONE_FRACTIONS.easyFast),
     calculateVdotPace(vdot, ZONE_FRACTIONS.easySlow),
@@ -70,8 +74,18 @@ export function getVdotPaces(vdot: number): TrainingPaces {
   };
 }
 
+function getRacePace(profile: TrainingProfile): PaceRange {
+  const distanceM = GOAL_DISTANCE_M[profile.goal];
+  const estimatedS = calculateRaceTimeS(getVdot(profile), distanceM);
+  const { minS, maxS } = predictFinishTime(profile) ?? {
+    minS: estimatedS,
+    maxS: estimatedS * ESTIMATED_RACE_RANGE_RATIO,
+  };
+  return createRunningPaceRange((minS * 1000) / distanceM, (maxS * 1000) / distanceM);
+}
+
 export function getTrainingPaces(profile: TrainingProfile): TrainingPaces {
-  const paces = getVdotPaces(getVdot(profile));
+  const paces = { ...getVdotPaces(getVdot(profile)), race: getRacePace(profile) };
   if (!needsRunWalk(profile)) return paces;
   const fastSec =
     BEGINNER_JOG_FAST_SEC + BEGINNER_AGE_SLOWDOWN_SEC * (1 - getAgeVdotRatio(profile.age));

@@ -18,6 +18,9 @@ import {
   roundUp,
 } from './workout-sizes';
 
+/** A coarser step would keep a race that just fits under the growth limit from being scheduled. */
+const MIN_WORKOUT_STEP_M = 10;
+
 /** A workout before it has a date and an id. */
 export interface PlannedWorkout extends Pick<Workout, 'type' | 'paceZone' | 'isRace'> {
   weekday: number;
@@ -59,6 +62,6 @@ export function createPlanContext(profile: TrainingProfile): PlanContext {
 }
 
 export function getMinWorkoutM({ paces }: PlanContext, week: number): number {
-  const timedM = roundUp(getDistanceAtPaceM(getMinDurationS(week), paces.easy), FINE_STEP_M);
+  const timedM = roundUp(getDistanceAtPaceM(getMinDurationS(week), paces.easy), MIN_WORKOUT_STEP_M);
   return Math.min(MIN_WORKOUT_DISTANCE_M, timedM);
 }

@@ -1,13 +1,13 @@
 import { PLAN_WEEK_COUNT, type PaceZone } from '@/types/plan';
 import type { Goal, TrainingProfile } from '@/types/profile';
 
-import { hasInjury, needsRunWalk } from './health-conditions';
+import { hasInjury, needsCautiousStart, needsRunWalk } from './health-conditions';
 
 // The limits that `expandOutline` builds within and `validatePlan` checks.
 
 export const RECOVERY_WEEK = 4;
 export const RACE_WEEK = PLAN_WEEK_COUNT;
-const MARATHON_TAPER_WEEK = 7;
+export const EARLY_TAPER_WEEK = 7;
 
 /** For a week over the previous one, and for a run over the longest of the previous weeks. */
 export const MAX_GROWTH_RATIO = 1.1;
@@ -15,7 +15,7 @@ export const LONGEST_RUN_WINDOW_WEEKS = 4;
 
 /** Relative to the previous week. */
 export const RECOVERY_WEEK_RATIOS = { volume: 0.9, longRun: 0.85 };
-export const MARATHON_TAPER_RATIOS = { volume: 0.9, longRun: 0.7 };
+export const EARLY_TAPER_RATIOS = { volume: 0.9, longRun: 0.7 };
 /** The race week without its long run, relative to the peak week. */
 export const MAX_TAPER_RATIO = 0.6;
 
@@ -28,7 +28,11 @@ export const MAX_RUN_DISTANCE_M: Record<Goal, number> = {
 
 export const MAX_HARD_TIME_SHARE = 0.2;
 /** Of the week's distance, in one workout. */
-export const MAX_WORK_SHARES: Record<PaceZone, number> = { interval: 0.08, threshold: 0.1 };
+export const MAX_WORK_SHARES: Record<PaceZone, number> = {
+  interval: 0.08,
+  threshold: 0.1,
+  race: 0.08,
+};
 /** This much hard running is allowed whatever the week's distance. */
 export const BASE_WORK_ALLOWANCE_S = 240;
 export const MAX_INTERVAL_REPEAT_S = 300;
@@ -46,11 +50,18 @@ const LONG_RUN_ALLOWANCES: Record<Goal, { sessionRatio: number; maxMinutes: numb
   half: { sessionRatio: 2, maxMinutes: 150 },
   marathon: { sessionRatio: 2, maxMinutes: 180 },
 };
+const HALF_PEAK_M = 16_000;
 const SINGLE_HARD_WORKOUT_WEEKS = [1, 2, RECOVERY_WEEK, RACE_WEEK];
-const INJURY_EASY_WEEK_COUNT = 2;
 
-export function isMarathonTaperWeek(goal: Goal, week: number): boolean {
-  return goal === 'marathon' && week === MARATHON_TAPER_WEEK;
+/** A marathon tapers from week 7, and so does a half whose long run has peaked by week 6. */
+export function isEarlyTaperWeek(
+  { goal, daysPerWeek }: TrainingProfile,
+  week: number,
+  previousLongRunM: number,
+): boolean {
+  // At 2 days, a tapered week 7 would leave no room for the race under the growth limit.
+  const hasPeaked = goal === 'half' && daysPerWeek > 2 && previousLongRunM >= HALF_PEAK_M;
+  return week === EARLY_TAPER_WEEK && (goal === 'marathon' || hasPeaked);
 }
 
 export function getMaxLongRunShare({ goal, daysPerWeek }: TrainingProfile): number {
@@ -68,11 +79,15 @@ export function getMinDurationS(week: number): number {
   return week === RACE_WEEK ? 600 : 720;
 }
 
+function getFirstHardWeek(profile: TrainingProfile): number {
+  if (needsCautiousStart(profile)) return 3;
+  return profile.level === 'under5k' ? 2 : 1;
+}
+
 export function getMaxHardWorkoutCount(profile: TrainingProfile, week: number): number {
-  const isInjured = hasInjury(profile);
-  if (needsRunWalk(profile) || (isInjured && week <= INJURY_EASY_WEEK_COUNT)) return 0;
+  if (needsRunWalk(profile) || week < getFirstHardWeek(profile)) return 0;
   const isLimitedToOne =
-    isInjured ||
+    hasInjury(profile) ||
     profile.level === 'under5k' ||
     profile.daysPerWeek <= 3 ||
     profile.goal === 'marathon' ||

@@ -1,7 +1,9 @@
 import { DAYS_PER_WEEK, getWeekday } from '@/lib/domain/calendar';
-import type { Readiness } from '@/types/plan';
+import type { Readiness, WeekOutline } from '@/types/plan';
 import type { Goal } from '@/types/profile';
 
+import type { HardWorkoutRequest } from './hard-workout';
+import { hasPaceRelatedInjury } from './health-conditions';
 import type { PlanContext, PlannedWorkout } from './plan-context';
 import {
   getMaxHardWorkoutCount,
@@ -29,10 +31,31 @@ const SUPPORTING_TAPER_RATIOS: Record<Goal, number> = {
 };
 /** In a plan with no race, relative to the longest run. */
 const FINAL_LONG_RUN_RATIO = 0.8;
+/** Of the week's other workouts. Counted in full, a long race would allow too many repeats. */
+const MAX_COUNTED_RACE_RATIO = 1.5;
 const PREFERRED_DAYS_FROM_HARD_TO_RACE = 4;
 /** Within this many days of the race, a run is only a short shake-out. */
 const SHAKE_OUT_DAY_COUNT = 2;
 const SHAKE_OUT_WEIGHT = 0.6;
+const HARD_WORKOUT_WEIGHT = 1.5;
+
+const RACE_PACE_REPEATS: Record<Goal, Omit<HardWorkoutRequest, 'type' | 'paceZone'>> = {
+  '5k': { repeatCount: 5, workInterval: '400m', recoveryS: 90 },
+  '10k': { repeatCount: 3, workInterval: '800m', recoveryS: 120 },
+  half: { repeatCount: 3, workInterval: '1000m', recoveryS: 90 },
+  marathon: { repeatCount: 4, workInterval: '1000m', recoveryS: 90 },
+};
+
+/** A runner who will run the whole race rehearses its pace in place of the outline's workout. */
+function chooseHardWorkout(
+  { profile }: PlanContext,
+  outline: WeekOutline,
+  readiness: Readiness,
+): HardWorkoutRequest | undefined {
+  return readiness === 'ready' && !hasPaceRelatedInjury(profile)
+    ? { type: 'intervals', paceZone: 'race', ...RACE_PACE_REPEATS[profile.goal] }
+    : outline.hardWorkouts[0];
+}
 
 /** The day nearest to four days before the race that does not follow a demanding workout. */
 function findHardDay(
@@ -57,6 +80,7 @@ function createSlots(
   { week, outline, weekdays }: WeekRequest,
   raceDay: number,
   previousWeek: readonly PlannedWorkout[],
+  readiness: Readiness,
 ): WorkoutSlot[] {
   // The race replaces the week's last training day, even when it falls on a later date.
   const days = weekdays.slice(0, -1);
@@ -66,15 +90,14 @@ function createSlots(
     .filter((day) => !context.days.walkDays.includes(day) && countDaysAfter(day, raceDay) > 1)
     .slice(0, MAX_RUN_WALK_DAYS - 1);
   return days.map((weekday) => {
+    if (weekday === hardDay) {
+      const hardWorkout = chooseHardWorkout(context, outline, readiness);
+      return { weekday, isWalk: false, weight: HARD_WORKOUT_WEIGHT, hardWorkout };
+    }
     const isWalk = context.isRunWalk && !runWalkDays.includes(weekday);
     const runWeight =
       countDaysAfter(weekday, raceDay) <= SHAKE_OUT_DAY_COUNT ? SHAKE_OUT_WEIGHT : 1;
-    return {
-      weekday,
-      isWalk,
-      weight: isWalk ? WALK_WEIGHT : runWeight,
-      hardWorkout: weekday === hardDay ? outline.hardWorkouts[0] : undefined,
-    };
+    return { weekday, isWalk, weight: isWalk ? WALK_WEIGHT : runWeight };
   });
 }
 
@@ -112,17 +135,18 @@ export function createRaceWeek(
   const previousSupporting = previousWeek.filter(({ type }) => type !== 'long');
   const finalWorkout = createFinalWorkout(context, request, previousWeeks, readiness);
   const longRunM = getTotalDistanceM(finalWorkout.segments);
-  const slots = createSlots(context, request, finalWorkout.weekday, previousWeek);
+  const slots = createSlots(context, request, finalWorkout.weekday, previousWeek, readiness);
+  const totalM = Math.min(
+    TAPER_RATIO * Math.max(...previousWeeks.map(getVolumeM)),
+    SUPPORTING_TAPER_RATIOS[context.profile.goal] * getVolumeM(previousSupporting),
+    MAX_GROWTH_RATIO * getVolumeM(previousWeek) - longRunM,
+  );
   const supporting = createSupportingWorkouts(context, slots, {
     week: request.week,
-    totalM: Math.min(
-      TAPER_RATIO * Math.max(...previousWeeks.map(getVolumeM)),
-      SUPPORTING_TAPER_RATIOS[context.profile.goal] * getVolumeM(previousSupporting),
-      MAX_GROWTH_RATIO * getVolumeM(previousWeek) - longRunM,
-    ),
+    totalM,
     maxWorkoutM: getLongestDistanceM(previousSupporting),
-    longRunM,
-    easyStepM: request.easyStepM,
+    longRunM: Math.min(longRunM, MAX_COUNTED_RACE_RATIO * totalM),
+    isVolumeMaximized: request.isVolumeMaximized,
   });
   return [...supporting, finalWorkout];
 }

@@ -1,3 +1,4 @@
+import { WEEKDAYS_FROM_MONDAY } from '@/lib/domain/calendar';
 import type { Readiness } from '@/types/plan';
 import type { CalendarDate } from '@/types/primitives';
 import { goalSchema, PROFILE_LIMITS, type TrainingProfile } from '@/types/profile';
@@ -20,7 +21,6 @@ type ProfileChange =
 export type ReadinessFix = ProfileChange & { readiness: Readiness };
 
 const MINUTES_STEP = 5;
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 /** Adds the free day that is furthest from the current training days. */
 function listDayChanges({ daysPerWeek, preferredDays }: TrainingProfile): ProfileChange[] {

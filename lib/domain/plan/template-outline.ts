@@ -1,13 +1,13 @@
 import { clampValue } from '@/lib/domain/math';
-import type { HardWorkoutOutline, PaceZone, Phase, PlanOutline, WorkInterval } from '@/types/plan';
+import type { HardWorkoutOutline, Phase, PlanOutline, WorkInterval } from '@/types/plan';
 import type { Goal, TrainingProfile } from '@/types/profile';
 
-import { hasHighBmi, hasInjury } from './health-conditions';
+import { hasHighBmi, hasInjury, needsCautiousStart } from './health-conditions';
 import { createPlanContext, type PlanContext } from './plan-context';
 import { getMaxHardWorkoutCount, RECOVERY_WEEK, SINGLE_HARD_WORKOUT_AGE } from './plan-limits';
 import { countGrowthWeeksAfter, getFirstWeekTargets } from './week-targets';
 
-function defineSession(type: HardWorkoutOutline['type'], paceZone: PaceZone) {
+function defineSession(type: HardWorkoutOutline['type'], paceZone: HardWorkoutOutline['paceZone']) {
   return (
     repeatCount: number,
     workInterval: WorkInterval,
@@ -25,26 +25,26 @@ const HARD_WORKOUTS: Record<Goal, HardWorkoutOutline[][]> = {
   '5k': [
     [fastFartlek(6, '30s', 90)],
     [fastFartlek(6, '60s', 90)],
-    [intervals(6, '400m', 90), steadyFartlek(4, '180s', 90)],
-    [steadyFartlek(4, '120s', 90)],
-    [intervals(6, '120s', 90), threshold(4, '800m', 60)],
-    [threshold(4, '300s', 60), intervals(10, '200m', 60)],
+    [intervals(8, '400m', 90), steadyFartlek(4, '180s', 90)],
+    [steadyFartlek(5, '120s', 90)],
+    [intervals(7, '120s', 90), threshold(5, '800m', 60)],
+    [threshold(4, '300s', 60), intervals(12, '200m', 60)],
     [intervals(5, '800m', 120), steadyFartlek(5, '180s', 60)],
     [intervals(5, '200m', 90)],
   ],
   '10k': [
     [fastFartlek(8, '30s', 90)],
     [fastFartlek(7, '60s', 90)],
-    [intervals(6, '400m', 90), steadyFartlek(4, '180s', 90)],
-    [steadyFartlek(4, '120s', 90)],
-    [threshold(4, '800m', 60), fastFartlek(10, '60s', 60)],
+    [intervals(8, '400m', 90), steadyFartlek(4, '180s', 90)],
+    [steadyFartlek(5, '120s', 90)],
+    [threshold(5, '800m', 60), fastFartlek(10, '60s', 60)],
     [intervals(5, '180s', 120), steadyFartlek(5, '180s', 60)],
-    [threshold(5, '1000m', 90), intervals(8, '400m', 90)],
+    [threshold(5, '1000m', 90), intervals(10, '400m', 90)],
     [intervals(4, '400m', 90)],
   ],
   half: [
-    [fastFartlek(6, '60s', 90)],
-    [steadyFartlek(5, '120s', 90)],
+    [fastFartlek(8, '60s', 90)],
+    [steadyFartlek(6, '120s', 90)],
     [threshold(4, '800m', 60), intervals(6, '400m', 90)],
     [fastFartlek(8, '30s', 90)],
     [intervals(5, '800m', 120), steadyFartlek(5, '180s', 60)],
@@ -63,6 +63,18 @@ const HARD_WORKOUTS: Record<Goal, HardWorkoutOutline[][]> = {
     [steadyFartlek(3, '120s', 90)],
   ],
 };
+
+/** After a cautious start, hard running returns as short efforts at threshold pace. */
+const CAUTIOUS_HARD_WORKOUTS: HardWorkoutOutline[][] = [
+  [],
+  [],
+  [steadyFartlek(8, '60s', 90)],
+  [steadyFartlek(4, '120s', 120)],
+  [threshold(4, '180s', 90)],
+  [fastFartlek(10, '60s', 90)],
+  [threshold(4, '1000m', 90)],
+  [steadyFartlek(3, '120s', 90)],
+];
 
 const PHASES: readonly Phase[] = [
   'base',
@@ -88,7 +100,7 @@ const METHOD_NOTES = {
 /** The rate that takes the long run from week 1 to its limit by the last week of growth. */
 function getLongRunGrowthPercent(context: PlanContext): number {
   const totalRatio = context.maxLongRunM / getFirstWeekTargets(context).longRunM;
-  const weeklyRatio = totalRatio ** (1 / countGrowthWeeksAfter(context.profile.goal, 1));
+  const weeklyRatio = totalRatio ** (1 / countGrowthWeeksAfter(context.profile, 1));
   return clampValue(Math.ceil((weeklyRatio - 1) * 100), GROWTH_PERCENT.min, GROWTH_PERCENT.max);
 }
 
@@ -98,6 +110,9 @@ export function createTemplateOutline(profile: TrainingProfile): PlanOutline {
     hasInjury(profile) || hasHighBmi(profile) || profile.age >= SINGLE_HARD_WORKOUT_AGE;
   const volumeGrowthPercent = isCautious ? GROWTH_PERCENT.gentle : GROWTH_PERCENT.normal;
   const longRunGrowthPercent = getLongRunGrowthPercent(context);
+  const hardWorkouts = needsCautiousStart(profile)
+    ? CAUTIOUS_HARD_WORKOUTS
+    : HARD_WORKOUTS[profile.goal];
   return {
     methodNotes: METHOD_NOTES[context.isRunWalk ? 'runWalk' : 'continuous'],
     weeks: PHASES.map((phase, weekIndex) => ({
@@ -106,7 +121,7 @@ export function createTemplateOutline(profile: TrainingProfile): PlanOutline {
       volumeGrowthPercent: weekIndex === RECOVERY_WEEK ? GROWTH_PERCENT.max : volumeGrowthPercent,
       longRunGrowthPercent,
       easyRunSizes: EASY_RUN_SIZES,
-      hardWorkouts: (HARD_WORKOUTS[profile.goal][weekIndex] ?? []).slice(
+      hardWorkouts: (hardWorkouts[weekIndex] ?? []).slice(
         0,
         getMaxHardWorkoutCount(profile, weekIndex + 1),
       ),

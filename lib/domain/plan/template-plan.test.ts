@@ -3,9 +3,16 @@ import { createDraft, NEVER_RUNS } from '@/tests/support/plans';
 
 import { isWalkOnly } from './effort';
 import { getTotalDistanceM, isHardWorkout } from './segments';
-import { groupWorkoutsByWeek } from './weeks';
+import { getVolumeM, groupWorkoutsByWeek } from './weeks';
 
 const EXPERIENCED = { level: 'over10k', preferredDays: [1, 2, 4, 5, 0] };
+
+const MARATHON = {
+  ...EXPERIENCED,
+  goal: 'marathon',
+  sessionMinutes: 100,
+  longestRecentRunM: 24_000,
+};
 
 function getLongRuns(answers) {
   return createDraft(answers).workouts.filter(({ type }) => type === 'long');
@@ -28,6 +35,11 @@ describe('long runs', () => {
     expect(getLongRuns({ longestRecentRunM: 5500 })[0].targetDistanceM).toBe(5500);
   });
 
+  test('start from 80% of a recent race when no longest run is given', () => {
+    const recentRace = { distance: '10k', timeS: 2990 };
+    expect(getLongRuns({ recentRace })[0].targetDistanceM).toBe(8000);
+  });
+
   test('start 20% shorter for a novice with a BMI of 30 or more', () => {
     const answers = { level: 'under5k', goal: '5k', weightKg: 95 };
     expect(getLongRuns(answers)[0].targetDistanceM).toBe(2400);
@@ -47,22 +59,64 @@ describe('hard workouts', () => {
     ['an experienced runner', EXPERIENCED, [1, 1, 2, 1, 2, 2, 2, 1]],
     ['a 60-year-old', { ...EXPERIENCED, age: 60 }, [1, 1, 1, 1, 1, 1, 1, 1]],
     ['an injured runner', { ...EXPERIENCED, injuries: ['knee'] }, [0, 0, 1, 1, 1, 1, 1, 1]],
+    ['a runner under 5 km', { level: 'under5k' }, [0, 1, 1, 1, 1, 1, 1, 1]],
+    ['a novice with a BMI of 32', { level: 'under5k', weightKg: 95 }, [0, 0, 1, 1, 1, 1, 1, 1]],
     ['two adjacent days', { preferredDays: [6, 0] }, [0, 0, 0, 0, 0, 0, 0, 0]],
     ['someone who never runs', NEVER_RUNS, [0, 0, 0, 0, 0, 0, 0, 0]],
   ])('per week for %s', (_, answers, expected) => {
     expect(countHardWorkoutsByWeek(answers)).toEqual(expected);
   });
 
-  test('mix intervals and fartleks in both pace zones', () => {
+  test('mix intervals and fartleks in two pace zones, and a race-pace workout', () => {
     const kinds = createDraft()
       .workouts.filter(isHardWorkout)
       .map(({ type, paceZone }) => `${type} ${paceZone}`);
-    expect(new Set(kinds).size).toBe(4);
+    expect(new Set(kinds).size).toBe(5);
   });
 
-  test('keep to threshold pace with an Achilles injury', () => {
-    const hardWorkouts = createDraft({ injuries: ['achilles'] }).workouts.filter(isHardWorkout);
-    expect(new Set(hardWorkouts.map(({ paceZone }) => paceZone))).toEqual(new Set(['threshold']));
+  test('return with a threshold fartlek after an injury', () => {
+    const first = createDraft({ injuries: ['knee'] }).workouts.find(isHardWorkout);
+    expect(first).toMatchObject({ type: 'fartlek', paceZone: 'threshold' });
+  });
+
+  test('rehearse the race pace in the race week', () => {
+    const { workouts } = createDraft({ recentRace: { distance: '10k', timeS: 2990 } });
+    expect(workouts.findLast(isHardWorkout).segments[1]).toMatchObject({
+      paceMinSec: 290,
+      paceMaxSec: 302,
+    });
+  });
+
+  test('warm up for 15 minutes at a high volume', () => {
+    expect(createDraft(MARATHON).workouts.find(isHardWorkout).segments[0].durationS).toBe(900);
+  });
+
+  test.each([{ injuries: ['achilles'] }, { injuryNotes: 'Fascite plantar' }])(
+    'keep to threshold pace with %j',
+    (answers) => {
+      const hardWorkouts = createDraft(answers).workouts.filter(isHardWorkout);
+      expect(new Set(hardWorkouts.map(({ paceZone }) => paceZone))).toEqual(new Set(['threshold']));
+    },
+  );
+});
+
+test('the day before the long run stays short when every run reaches the time limit', () => {
+  const answers = { level: 'over10k', preferredDays: [2, 4, 6, 0], sessionMinutes: 45 };
+  const [, , saturday] = groupWorkoutsByWeek(createDraft(answers).workouts)[6];
+  expect(saturday.targetDistanceM).toBe(5000);
+});
+
+describe('week 7', () => {
+  test('of a marathon plan falls to the volume that the race week must grow from', () => {
+    const volumesM = groupWorkoutsByWeek(createDraft(MARATHON).workouts).map(getVolumeM);
+    expect(volumesM.slice(5, 7).map((volumeM) => Math.round(volumeM / 1000))).toEqual([71, 58]);
+  });
+
+  test.each([
+    ['over10k', 'taper'],
+    ['from5to10k', 'peak'],
+  ])('of a half marathon plan at level %s is a %s week', (level, expected) => {
+    expect(createDraft({ level, goal: 'half', sessionMinutes: 90 }).plan.phases[6]).toBe(expected);
   });
 });
 
@@ -79,7 +133,7 @@ describe('week 1', () => {
     },
   );
 
-  test.each([' Nenhuma. ', 'não tenho', 'sem lesões'])(
+  test.each([' Nenhuma. ', 'não tenho', 'sem lesões', 'Não sinto nenhuma dor'])(
     'is unchanged by the note "%s"',
     (injuryNotes) => {
       expect(getTypes({ injuryNotes })).toEqual(['easy', 'fartlek', 'long']);
@@ -102,17 +156,22 @@ describe('run/walk', () => {
     });
   });
 
+  test('warms up with at least 5 minutes of walking in weeks 1 to 7', () => {
+    const workouts = createDraft({ ...NEVER_RUNS, injuries: ['knee'] }).workouts.slice(0, 21);
+    expect(Math.min(...workouts.map(({ segments }) => segments[0].durationS))).toBe(300);
+  });
+
   test('turns the days after the third into walks', () => {
     const { workouts } = createDraft({ ...NEVER_RUNS, preferredDays: [1, 2, 3, 4, 5] });
     expect(workouts.slice(0, 5).map(isWalkOnly)).toEqual([false, true, false, true, false]);
   });
 
-  test('also serves a runner whose longest recent run is under 1.5 km', () => {
-    const answers = { level: 'under5k', goal: '5k', longestRecentRunM: 800 };
-    expect(createDraft(answers).workouts[0].segments[1]).toMatchObject({
-      durationS: 60,
-      repeat: 8,
-    });
+  test.each([
+    [800, { durationS: 60, repeat: 8 }],
+    [2000, { durationS: 240, repeat: 3 }],
+  ])('serves a runner whose longest recent run is %i m', (longestRecentRunM, expected) => {
+    const answers = { level: 'under5k', goal: '5k', longestRecentRunM };
+    expect(createDraft(answers).workouts[0].segments[1]).toMatchObject(expected);
   });
 });
 

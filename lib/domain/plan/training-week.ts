@@ -10,7 +10,7 @@ import {
 import { createRunWalkSegments } from './run-walk';
 import { getTotalDistanceM } from './segments';
 import { createSupportingWorkouts, type WorkoutSlot } from './supporting-workouts';
-import { countDaysAfter } from './training-days';
+import { countDaysAfter, getWeekdayGap } from './training-days';
 import type { WeekTargets } from './week-targets';
 import { getVolumeM } from './weeks';
 import { createDistanceSegment, FINE_STEP_M, roundDown } from './workout-sizes';
@@ -20,26 +20,27 @@ export interface WeekRequest {
   outline: WeekOutline;
   /** The preferred weekdays, in the order in which they fall in a plan week. */
   weekdays: readonly number[];
-  easyStepM: number;
+  isVolumeMaximized: boolean;
 }
 
 export const WALK_WEIGHT = 0.7;
 const EASY_SIZE_WEIGHT_STEP = 0.15;
-const DAY_AFTER_LONG_RUN_WEIGHT = 0.85;
+const RECOVERY_RUN_WEIGHT = 0.75;
 const MAX_SUPPORTING_TO_LONG_RUN_RATIO = { continuous: 0.93, runWalk: 1 };
 /** Whole minutes would cost a short run/walk too much of its weekly growth. */
 const LONG_RUN_WALK_STEP_S = 30;
 
 export function createLongRun(
-  { profile, isRunWalk, paces }: PlanContext,
+  context: PlanContext,
   week: number,
   weekday: number,
   maxDistanceM: number,
 ): PlannedWorkout {
+  const { profile, isRunWalk, paces } = context;
   const isLong = hasLongRun(profile, week);
   const maxDurationS = isLong ? getMaxLongRunDurationS(profile) : profile.sessionMinutes * 60;
   const segments = isRunWalk
-    ? createRunWalkSegments(week, { maxDistanceM, maxDurationS }, paces.easy, LONG_RUN_WALK_STEP_S)
+    ? createRunWalkSegments(context, week, { maxDistanceM, maxDurationS }, LONG_RUN_WALK_STEP_S)
     : [createDistanceSegment('run', roundDown(maxDistanceM, FINE_STEP_M), paces.easy)];
   return { weekday, type: isLong ? 'long' : 'easy', paceZone: null, isRace: false, segments };
 }
@@ -51,6 +52,10 @@ function createSlots(
   const { longRunDay, hardDays, walkDays } = context.days;
   const hardWorkouts = outline.hardWorkouts.slice(0, getMaxHardWorkoutCount(context.profile, week));
   const sizes = context.isRunWalk ? [] : outline.easyRunSizes;
+  const usedHardDays = hardDays.slice(0, hardWorkouts.length);
+  const isRecoveryDay = (weekday: number): boolean =>
+    getWeekdayGap(weekday, [longRunDay]) === 1 ||
+    usedHardDays.some((hardDay) => countDaysAfter(hardDay, weekday) === 1);
   let easyRunIndex = 0;
   return weekdays
     .filter((weekday) => weekday !== longRunDay)
@@ -63,8 +68,8 @@ function createSlots(
       const size = sizes[easyRunIndex % sizes.length] ?? 2;
       easyRunIndex += 1;
       const weight =
-        countDaysAfter(longRunDay, weekday) === 1
-          ? DAY_AFTER_LONG_RUN_WEIGHT
+        !context.isRunWalk && isRecoveryDay(weekday)
+          ? RECOVERY_RUN_WEIGHT
           : 1 + (size - 2) * EASY_SIZE_WEIGHT_STEP;
       return { weekday, hardWorkout, isWalk, weight };
     });
@@ -76,7 +81,7 @@ export function createTrainingWeek(
   request: WeekRequest,
   targets: WeekTargets,
 ): PlannedWorkout[] {
-  const { week, easyStepM } = request;
+  const { week, isVolumeMaximized } = request;
   const slots = createSlots(context, request);
   const maxShare = getMaxLongRunShare(context.profile);
   const maxDistanceM = Math.min(
@@ -92,7 +97,7 @@ export function createTrainingWeek(
     maxWorkoutM:
       longRunM * MAX_SUPPORTING_TO_LONG_RUN_RATIO[context.isRunWalk ? 'runWalk' : 'continuous'],
     longRunM,
-    easyStepM,
+    isVolumeMaximized,
   });
   // Limits and rounding can shrink the other workouts until the long run is too large a share.
   return longRunM <= maxShare * (longRunM + getVolumeM(supporting))

@@ -1,14 +1,15 @@
 import { clampValue } from '@/lib/domain/math';
 import type { WeekOutline } from '@/types/plan';
-import type { Goal, Level } from '@/types/profile';
+import { type Goal, GOAL_DISTANCE_M, type Level, type TrainingProfile } from '@/types/profile';
 
-import { hasInjury, isHighBmiNovice } from './health-conditions';
+import { needsCautiousStart } from './health-conditions';
 import { getMinWorkoutM, type PlanContext, type PlannedWorkout } from './plan-context';
 import {
+  EARLY_TAPER_RATIOS,
+  getMaxLongRunShare,
   hasLongRun,
-  isMarathonTaperWeek,
+  isEarlyTaperWeek,
   LONGEST_RUN_WINDOW_WEEKS,
-  MARATHON_TAPER_RATIOS,
   MAX_GROWTH_RATIO,
   RACE_WEEK,
   RECOVERY_WEEK,
@@ -23,6 +24,7 @@ export interface WeekTargets {
   longRunM: number;
 }
 
+/** 2.9 and 4.6 km are the least from which long runs that are rounded down reach `READY_PEAK_M`. */
 const FIRST_LONG_RUN_M: Record<Level, Record<Goal, number>> = {
   never: { '5k': 2900, '10k': 2900, half: 2900, marathon: 2900 },
   under5k: { '5k': 3000, '10k': 4600, half: 4600, marathon: 4600 },
@@ -32,10 +34,13 @@ const FIRST_LONG_RUN_M: Record<Level, Record<Goal, number>> = {
 const FIRST_WEEK_CAP_M: Record<Level, number> = {
   never: 13_000,
   under5k: 15_000,
-  from5to10k: 30_000,
+  from5to10k: 28_000,
   over10k: 42_000,
 };
+const USUAL_RUN_TO_RACE_RATIO = 0.8;
 const MIN_CAP_TO_LONG_RUN_RATIO = 2.5;
+/** Of the long run's largest share. It leaves room, since the long run outgrows the week. */
+const MAX_STARTING_SHARE_RATIO = 0.9;
 const SUPPORTING_TO_LONG_RUN_RATIO = { continuous: 0.7, runWalk: 0.9 };
 /** Week 1 relative to the runner's usual running, and to the time limits: it leaves room to grow. */
 const START_RATIOS = {
@@ -56,14 +61,19 @@ const PREFERRED_PEAK_M: Record<Goal, number> = {
 };
 const GROWTH_RATIO_AFTER_ROUNDING = 1.09;
 
-function isGrowthWeek(goal: Goal, week: number): boolean {
-  const isLighter = week === RECOVERY_WEEK || week === RACE_WEEK || isMarathonTaperWeek(goal, week);
+/** An early taper cuts the volume this far, unless the race week needs more to grow from. */
+const PREFERRED_EARLY_TAPER_RATIO = 0.75;
+const RACE_WEEK_EASY_RUN_M = 5500;
+
+function isGrowthWeek(profile: TrainingProfile, week: number): boolean {
+  const isLighter =
+    week === RECOVERY_WEEK || week === RACE_WEEK || isEarlyTaperWeek(profile, week, 0);
   return week > 1 && !isLighter;
 }
 
-export function countGrowthWeeksAfter(goal: Goal, week: number): number {
+export function countGrowthWeeksAfter(profile: TrainingProfile, week: number): number {
   const laterWeeks = Array.from({ length: RACE_WEEK - week }, (_, index) => week + index + 1);
-  return laterWeeks.filter((laterWeek) => isGrowthWeek(goal, laterWeek)).length;
+  return laterWeeks.filter((laterWeek) => isGrowthWeek(profile, laterWeek)).length;
 }
 
 /** Rounds down to half a kilometre, or to 100 m when the run is short. */
@@ -71,14 +81,20 @@ export function roundLongRun(distanceM: number): number {
   return roundDown(distanceM, distanceM >= 10 * ROUND_STEP_M ? ROUND_STEP_M : FINE_STEP_M);
 }
 
+/** The longest recent run, or else the level's default, which a recent race can raise. */
+function getUsualRunM({ level, goal, longestRecentRunM, recentRace }: TrainingProfile): number {
+  if (longestRecentRunM !== null) return longestRecentRunM;
+  const defaultsM = FIRST_LONG_RUN_M[level];
+  const racedM = recentRace ? GOAL_DISTANCE_M[recentRace.distance] : 0;
+  return clampValue(racedM * USUAL_RUN_TO_RACE_RATIO, defaultsM[goal], defaultsM.marathon);
+}
+
 export function getFirstWeekTargets(context: PlanContext): WeekTargets {
   const { profile, isRunWalk, maxSessionM, maxLongRunM } = context;
   const level = isRunWalk ? 'never' : profile.level;
   const minM = getMinWorkoutM(context, 1);
-  const ratios =
-    START_RATIOS[hasInjury(profile) || isHighBmiNovice(profile) ? 'cautious' : 'normal'];
-  const knownRunM = isRunWalk ? null : profile.longestRecentRunM;
-  const usualRunM = knownRunM ?? FIRST_LONG_RUN_M[level][profile.goal];
+  const ratios = START_RATIOS[needsCautiousStart(profile) ? 'cautious' : 'normal'];
+  const usualRunM = isRunWalk ? FIRST_LONG_RUN_M.never[profile.goal] : getUsualRunM(profile);
 
   const longRunM = roundDown(
     clampValue(
@@ -96,6 +112,7 @@ export function getFirstWeekTargets(context: PlanContext): WeekTargets {
   const capM = Math.max(
     FIRST_WEEK_CAP_M[level] * ratios.usual,
     MIN_CAP_TO_LONG_RUN_RATIO * longRunM,
+    longRunM / (getMaxLongRunShare(profile) * MAX_STARTING_SHARE_RATIO),
   );
   const supportingM = Math.max(
     Math.min(roundUp(supportingCount * supportingRunM, ROUND_STEP_M), capM - longRunM),
@@ -110,8 +127,7 @@ function growLongRun(context: PlanContext, week: number, fromM: number, percent:
   const limitM = Math.min(fromM * MAX_GROWTH_RATIO, maxLongRunM);
   const targetM = Math.min(fromM * (1 + percent / 100), limitM);
   const roundedM = roundDown(Math.min(targetM + ROUND_STEP_M / 2, limitM), ROUND_STEP_M);
-  const reachableM =
-    roundedM * GROWTH_RATIO_AFTER_ROUNDING ** countGrowthWeeksAfter(profile.goal, week);
+  const reachableM = roundedM * GROWTH_RATIO_AFTER_ROUNDING ** countGrowthWeeksAfter(profile, week);
   const canRound =
     roundedM > fromM && reachableM >= Math.min(PREFERRED_PEAK_M[profile.goal], maxLongRunM);
   return canRound ? roundedM : roundDown(Math.min(targetM + FINE_STEP_M / 2, limitM), FINE_STEP_M);
@@ -134,10 +150,16 @@ export function getNextWeekTargets(
       longRunM: context.isRunWalk ? longRunM : roundLongRun(longRunM),
     };
   }
-  if (isMarathonTaperWeek(context.profile.goal, week)) {
+  if (isEarlyTaperWeek(context.profile, week, previousLongRunM)) {
+    const { goal, daysPerWeek } = context.profile;
+    const raceWeekM = GOAL_DISTANCE_M[goal] + (daysPerWeek - 1) * RACE_WEEK_EASY_RUN_M;
     return {
-      volumeM: previousVolumeM * MARATHON_TAPER_RATIOS.volume,
-      longRunM: roundLongRun(previousLongRunM * MARATHON_TAPER_RATIOS.longRun),
+      volumeM: clampValue(
+        raceWeekM / MAX_GROWTH_RATIO,
+        previousVolumeM * PREFERRED_EARLY_TAPER_RATIO,
+        previousVolumeM * EARLY_TAPER_RATIOS.volume,
+      ),
+      longRunM: roundLongRun(previousLongRunM * EARLY_TAPER_RATIOS.longRun),
     };
   }
 

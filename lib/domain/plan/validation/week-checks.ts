@@ -3,12 +3,12 @@ import { sumBy } from '@/lib/domain/math';
 import { isWalkOnly } from '../effort';
 import { needsRunWalk } from '../health-conditions';
 import {
+  EARLY_TAPER_RATIOS,
   getMaxHardWorkoutCount,
   getMaxLongRunShare,
   hasLongRun,
-  isMarathonTaperWeek,
+  isEarlyTaperWeek,
   LONGEST_RUN_WINDOW_WEEKS,
-  MARATHON_TAPER_RATIOS,
   MAX_GROWTH_RATIO,
   MAX_HARD_TIME_SHARE,
   MAX_RUN_WALK_DAYS,
@@ -94,8 +94,8 @@ function checkProgression(plan: MeasuredPlan, week: MeasuredWeek): Check[] {
       'a workout exceeds the longest of the previous 4 weeks by more than 10%',
     ],
     ...(week.week === RECOVERY_WEEK ? checkReduction(week, previous, RECOVERY_WEEK_RATIOS) : []),
-    ...(isMarathonTaperWeek(plan.goal, week.week)
-      ? checkReduction(week, previous, MARATHON_TAPER_RATIOS)
+    ...(isEarlyTaperWeek(plan.profile, week.week, previous.longRunM)
+      ? checkReduction(week, previous, EARLY_TAPER_RATIOS)
       : []),
   ];
 }

@@ -54,7 +54,7 @@ function checkHardWorkout(
       'has fewer than 3 repeats',
     ],
     [
-      paceZone === 'threshold' ||
+      paceZone !== 'interval' ||
         work.every((segment) => isAtMost(getStepDurationS(segment), MAX_INTERVAL_REPEAT_S)),
       'a repeat at interval pace exceeds 5 minutes',
     ],
