@@ -15,5 +15,7 @@ it('names the line of a malformed row', () => {
 });
 
 it('refuses a file with no header', () => {
-  expect(() => parseTrackCsv('1000,-23.5,-46.6,,,')).toThrow('Line 1 must name the columns');
+  expect(() => parseTrackCsv('1000,-23.5,-46.6,,,')).toThrow(
+    'Line 1 must name the comma-separated columns',
+  );
 });

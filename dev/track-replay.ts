@@ -3,7 +3,10 @@ import { insertEntries, replayRunLog } from '@/lib/domain/tracking/timeline';
 import type { RunRecording } from '@/types/run';
 import type { LocationFix, RunSetup } from '@/types/tracking';
 
-const CSV_COLUMNS = ['timestampMs', 'lat', 'lng', 'accuracyM', 'altitudeM', 'speedMps'];
+import { parseNumericCsv } from './numeric-csv';
+
+const REQUIRED_COLUMNS = ['timestampMs', 'lat', 'lng'] as const;
+const OPTIONAL_COLUMNS = ['accuracyM', 'altitudeM', 'speedMps'] as const;
 const DEFAULT_ACCURACY_M = 5;
 
 export function createFreeRunSetup(startedAtMs: number): RunSetup {
@@ -30,35 +33,11 @@ export function replayTrack(fixes: readonly LocationFix[]): RunRecording {
 
 /** The first line names the columns. An empty or absent accuracy means 5 m. */
 export function parseTrackCsv(text: string): LocationFix[] {
-  const [header = [], ...rows] = text
-    .trim()
-    .split(/\r?\n/)
-    .map((line) => line.split(',').map((cell) => cell.trim()));
-  const columnIndexes = CSV_COLUMNS.map((name) => header.indexOf(name));
-  if (!header.includes('timestampMs')) {
-    throw new Error(`Line 1 must name the columns: ${CSV_COLUMNS.join(',')}.`);
-  }
-  return rows.flatMap((cells, rowIndex) => {
-    if (cells.join('') === '') return [];
-    const values = columnIndexes.map((index) => (cells[index] ? Number(cells[index]) : undefined));
-    const [
-      timestampMs,
-      lat,
-      lng,
-      accuracyM = DEFAULT_ACCURACY_M,
-      altitudeM = null,
-      speedMps = null,
-    ] = values;
-    if (
-      timestampMs === undefined ||
-      lat === undefined ||
-      lng === undefined ||
-      values.includes(NaN)
-    ) {
-      throw new Error(
-        `Line ${rowIndex + 2} needs numeric timestampMs, lat and lng: "${cells.join(',')}".`,
-      );
-    }
-    return { timestampMs: Math.round(timestampMs), lat, lng, accuracyM, altitudeM, speedMps };
-  });
+  return parseNumericCsv(text, REQUIRED_COLUMNS, OPTIONAL_COLUMNS).map((row) => ({
+    accuracyM: DEFAULT_ACCURACY_M,
+    altitudeM: null,
+    speedMps: null,
+    ...row,
+    timestampMs: Math.round(row.timestampMs),
+  }));
 }

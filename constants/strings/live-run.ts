@@ -51,9 +51,8 @@ export const liveRun = {
     logManually: 'Registrar manualmente',
   },
   battery: {
-    title: 'Não deixe o celular parar o GPS',
-    message:
-      'A economia de bateria pode interromper a corrida com a tela bloqueada. Os nomes dos menus variam.',
+    title: 'Mantenha o GPS ativo',
+    message: 'A economia de bateria pode parar o GPS. Os menus variam.',
     anyPhone: {
       title: 'Em qualquer Android',
       steps: 'Nos ajustes do app, escolha Bateria › Sem restrições',

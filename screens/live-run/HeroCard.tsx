@@ -26,6 +26,17 @@ interface HeroCardProps {
   children?: ReactNode;
 }
 
+/** A long figure such as `1:05:00` is drawn smaller, so that the side figure still fits. */
+function getMainVariant(
+  { value, unit = '' }: HeroFigure,
+  hasSide: boolean,
+  isCompact: boolean,
+): 'heroFigure' | 'largeFigure' | 'figure' {
+  const characterCount = value.length + unit.length;
+  if (isCompact) return hasSide && characterCount > 5 ? 'figure' : 'largeFigure';
+  return hasSide && characterCount > 4 ? 'largeFigure' : 'heroFigure';
+}
+
 /** The card that is read at arm's length: one very large figure, and one beside it. */
 export function HeroCard({
   title,
@@ -54,7 +65,7 @@ export function HeroCard({
             value={main.value}
             unit={main.unit}
             color={main.color}
-            variant={isCompact || (side && main.value.length > 5) ? 'largeFigure' : 'heroFigure'}
+            variant={getMainVariant(main, side !== null, isCompact)}
           />
         </View>
         {side && (
@@ -69,7 +80,7 @@ export function HeroCard({
               color={side.color}
               variant={isCompact ? 'title' : 'largeTitle'}
             />
-            <AppText variant="label" color={side.color}>
+            <AppText variant="label" align="right" color={side.color}>
               {side.label}
             </AppText>
           </View>
@@ -84,5 +95,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   compactCard: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md + 2 },
   title: { marginRight: spacing.sm, textTransform: 'uppercase', letterSpacing: 0.6 },
-  side: { alignItems: 'flex-end' },
+  side: { flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -1,5 +1,6 @@
 import { finishRun, replayUntil, runUntil, startRun } from '../e2e/run-steps';
 import { test } from '../support/browser';
+import { createSegment, createWorkout } from '../support/records';
 import { createIntervalWorkout, createRunWalkWorkout } from '../support/tracking';
 
 const WORKOUT_URL = '/run/live?workoutId=workout-1';
@@ -62,6 +63,7 @@ test('a free run and its faults', async ({ page, app }) => {
   await replayUntilText(page, app, 'Pausa automática', 10);
   await app.capture('live-auto-paused');
   await app.setDevSettings({ runnerMotion: 'workout' });
+  await runUntil(page, app, 1500);
   await app.setDevSettings({ gpsQuality: 'lost' });
   await replayUntilText(page, app, 'Sinal de GPS fraco');
   await app.capture('live-weak-signal');
@@ -106,6 +108,18 @@ test('a treadmill workout', async ({ page, app }) => {
   await app.capture('live-treadmill-preparation');
   await startRun(page);
   await app.capture('live-treadmill');
+});
+
+test('a step of more than an hour', async ({ page, app }) => {
+  const segments = [createSegment({ distanceM: null, durationS: 5400 })];
+  await app.open({
+    persona: 'free',
+    records: { workout: createWorkout({ type: 'long', segments }) },
+    url: WORKOUT_URL,
+  });
+  await startRun(page);
+  await replayUntilText(page, app, /No ritmo|Acelere|Segure/, 10);
+  await app.capture('live-long-step');
 });
 
 test('a free treadmill run', async ({ page, app }) => {
