@@ -7,10 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { useBottomMargin } from './Screen';
+import { ToastHost } from './ToastHost';
 
 const SLIDE_DISTANCE = 120;
 
@@ -64,6 +66,8 @@ export function BottomSheet({
           </ScrollView>
         </FadeIn>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
+      <ToastHost isInSheet />
     </Modal>
   );
 }

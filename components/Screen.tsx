@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
@@ -11,6 +12,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/theme';
+
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** The distance from the bottom edge to a footer or to the tab bar. */
 export function useBottomMargin(): number {
@@ -50,11 +53,16 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
   const tabBarClearance = useTabBarClearance();
+  // Consecutive screens have their header and footer buttons in the same place.
+  const doubleTapGuard = useIsFocused() && <DoubleTapGuard />;
   const edgePadding = isTab ? tabBarClearance : bottomMargin + spacing.sm;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {background && <View style={styles.background}>{background}</View>}
-      <View style={{ paddingTop: insets.top }}>{header}</View>
+      <View style={{ paddingTop: insets.top }}>
+        {header}
+        {doubleTapGuard}
+      </View>
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
@@ -77,6 +85,7 @@ export function Screen({
             <LinearGradient colors={[colors.transparent, colors.background]} style={styles.fade} />
           )}
           {footer}
+          {doubleTapGuard}
         </View>
       )}
     </KeyboardAvoidingView>

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { applyOpacity, colors, radii, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { registerSheetHost } from './toast';
 
 const TOAST_DURATION_MS = 3000;
 
@@ -34,8 +35,16 @@ function ToastCard({ message }: MessageComponentProps): ReactElement {
   );
 }
 
-export function ToastHost(): ReactElement {
-  return <FlashMessage position="top" duration={TOAST_DURATION_MS} MessageComponent={ToastCard} />;
+export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }): ReactElement {
+  return (
+    <FlashMessage
+      ref={isInSheet ? registerSheetHost : undefined}
+      canRegisterAsDefault={!isInSheet}
+      position="top"
+      duration={TOAST_DURATION_MS}
+      MessageComponent={ToastCard}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
