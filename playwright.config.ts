@@ -15,6 +15,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
     { name: 'screenshots', testDir: 'tests/screenshots', timeout: 600_000 },
+    { name: 'bench', testDir: 'tests/bench', timeout: 900_000, workers: 1 },
   ],
   globalSetup: ['./tests/support/start-test-stack.ts', './tests/support/warm-up-metro.ts'],
   globalTeardown: './tests/support/stop-test-stack.ts',
