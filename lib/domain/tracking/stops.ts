@@ -9,7 +9,6 @@ const CERTAIN_MOVEMENT_SPEED_MPS = 0.8;
 const MIN_SPEED_SAMPLE_COUNT = 2;
 const JITTER_ALLOWANCE = 2;
 const MIN_DEPARTURE_RADIUS_M = 6;
-const DEPARTURE_SPEED_WINDOW_S = 5;
 
 type SpeedEvidence = 'moving' | 'standing' | 'inconclusive';
 
@@ -28,13 +27,14 @@ function isMovingStep(from: Sample, to: Sample, jitterM: number): boolean {
   return getImpliedSpeedMps(from, to) >= STOP_SPEED_MPS + JITTER_ALLOWANCE * jitterM;
 }
 
-/** The reported speed comes from Doppler shifts, so it does not drift with the position. */
-function getSpeedEvidence(last: Sample, windowS: number): SpeedEvidence {
+/** From the last 10 s of reported speed, which is Doppler-based and so does not drift. */
+function getSpeedEvidence(last: Sample): SpeedEvidence {
   let speedSumMps = 0;
   let knownCount = 0;
   let sampleCount = 0;
   for (let sample: Sample | null = last; sample; sample = sample.previous) {
-    if (getElapsedS(sample, last) >= windowS && sampleCount >= MIN_SPEED_SAMPLE_COUNT) break;
+    if (getElapsedS(sample, last) >= STOP_DURATION_S && sampleCount >= MIN_SPEED_SAMPLE_COUNT)
+      break;
     const speedMps = sample.fix.speedMps ?? 0;
     sampleCount += 1;
     if (speedMps <= 0) continue;
@@ -58,7 +58,7 @@ export function findStopStart(last: Sample): Sample | null {
     if (radiusM > maxRadiusM) return null;
     if (getElapsedS(first, last) < STOP_DURATION_S) continue;
 
-    const evidence = getSpeedEvidence(last, STOP_DURATION_S);
+    const evidence = getSpeedEvidence(last);
     if (evidence === 'moving' || isMovingStep(first, next, last.jitterM)) return null;
     return evidence === 'standing' || radiusM <= STOP_RADIUS_M ? first : null;
   }
@@ -87,8 +87,7 @@ function findMovementStart(stopStart: Sample, last: Sample): Sample {
 export function findDeparture(stopStart: Sample, last: Sample): Sample | null {
   const radiusM = Math.max(
     MIN_DEPARTURE_RADIUS_M,
-    DEPARTURE_RADIUS_FACTORS[getSpeedEvidence(last, DEPARTURE_SPEED_WINDOW_S)] *
-      getUncertaintyM(last),
+    DEPARTURE_RADIUS_FACTORS[getSpeedEvidence(last)] * getUncertaintyM(last),
   );
   for (let sample = last.previous; sample; sample = sample.previous) {
     const distanceM = getDistanceM(sample, last);
