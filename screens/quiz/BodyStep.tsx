@@ -19,11 +19,7 @@ import { PROFILE_LIMITS, sexSchema } from '@/types/profile';
 
 import type { StepProps } from './step-props';
 
-const MEASUREMENT_FIELDS = [
-  { field: 'age', textKey: 'age', error: 'ageInvalid', inputMode: 'numeric' },
-  { field: 'weightKg', textKey: 'weight', error: 'weightInvalid', inputMode: 'decimal' },
-  { field: 'heightCm', textKey: 'height', error: 'heightInvalid', inputMode: 'decimal' },
-] as const;
+const MAX_NUMBER_LENGTH = 10;
 
 function ConsentFields({ answers, getErrorMessage, onChange }: StepProps): ReactElement | null {
   const { t } = useTranslation();
@@ -62,33 +58,49 @@ export function BodyStep(props: StepProps): ReactElement {
   const { answers, getErrorMessage, onChange } = props;
   return (
     <>
-      <TextField
-        label={t('quiz.body.name')}
-        autoCapitalize="words"
-        autoComplete="given-name"
-        maxLength={PROFILE_LIMITS.displayNameLength}
-        value={answers.displayName}
-        error={getErrorMessage('nameMissing')}
-        onChangeText={(displayName) => onChange({ displayName })}
-      />
-      <Row gap={spacing.sm} isWrapping style={styles.measurements}>
-        {MEASUREMENT_FIELDS.map(({ field, textKey, error, inputMode }) => (
-          <TextField
-            key={field}
-            label={t(`quiz.body.${textKey}`)}
-            unit={
-              field === 'heightCm' && isHeightInMetres(answers.heightCm)
-                ? t('common.units.m')
-                : t(`quiz.body.${textKey}Unit`)
-            }
-            inputMode={inputMode}
-            maxLength={10}
-            value={answers[field]}
-            error={getErrorMessage(error)}
-            style={styles.measurement}
-            onChangeText={(text) => onChange({ [field]: text })}
-          />
-        ))}
+      <Row gap={spacing.sm} style={styles.fields}>
+        <TextField
+          label={t('quiz.body.name')}
+          autoCapitalize="words"
+          autoComplete="given-name"
+          maxLength={PROFILE_LIMITS.displayNameLength}
+          value={answers.displayName}
+          error={getErrorMessage('nameMissing')}
+          style={styles.name}
+          onChangeText={(displayName) => onChange({ displayName })}
+        />
+        <TextField
+          label={t('quiz.body.age')}
+          unit={t('quiz.body.ageUnit')}
+          inputMode="numeric"
+          maxLength={MAX_NUMBER_LENGTH}
+          value={answers.age}
+          error={getErrorMessage('ageInvalid')}
+          style={styles.measurement}
+          onChangeText={(age) => onChange({ age })}
+        />
+      </Row>
+      <Row gap={spacing.sm} style={styles.fields}>
+        <TextField
+          label={t('quiz.body.weight')}
+          unit={t('quiz.body.weightUnit')}
+          inputMode="decimal"
+          maxLength={MAX_NUMBER_LENGTH}
+          value={answers.weightKg}
+          error={getErrorMessage('weightInvalid')}
+          style={styles.measurement}
+          onChangeText={(weightKg) => onChange({ weightKg })}
+        />
+        <TextField
+          label={t('quiz.body.height')}
+          unit={t(isHeightInMetres(answers.heightCm) ? 'common.units.m' : 'quiz.body.heightUnit')}
+          inputMode="decimal"
+          maxLength={MAX_NUMBER_LENGTH}
+          value={answers.heightCm}
+          error={getErrorMessage('heightInvalid')}
+          style={styles.measurement}
+          onChangeText={(heightCm) => onChange({ heightCm })}
+        />
       </Row>
       <AppText variant="label">{t('quiz.body.sex')}</AppText>
       <Row gap={spacing.sm} isWrapping>
@@ -108,8 +120,9 @@ export function BodyStep(props: StepProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  measurements: { alignItems: 'flex-start' },
-  measurement: { flexGrow: 1, flexBasis: 100 },
+  fields: { alignItems: 'flex-start' },
+  name: { flex: 1.5 },
+  measurement: { flex: 1 },
   sex: { flexGrow: 1, paddingHorizontal: spacing.sm },
   consent: { marginTop: spacing.sm, gap: spacing.sm, paddingBottom: spacing.xs },
 });

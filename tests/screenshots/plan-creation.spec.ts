@@ -29,6 +29,10 @@ test('consent and an AI plan', async ({ page, app }) => {
   await app.capture('overview-method');
   await getButton(page, /^Fartlek/).click();
   await app.capture('overview-workout');
+  await page.getByRole('dialog').getByRole('button', { name: 'Fechar' }).last().click();
+  await getButton(page, /^Semana 8/).click();
+  await scrollTo(getButton(page, /^Semana 8/));
+  await app.capture('overview-race-week');
 });
 
 test('generation states', async ({ page, app }) => {
@@ -87,6 +91,19 @@ for (const [name, answers] of Object.entries(DRAFTS)) {
     await app.capture(`overview-${name}-insights`);
   });
 }
+
+test('an outdated draft beside an active plan', async ({ page, app }) => {
+  const { plan, workouts } = createDraft({}, { startDate: '2027-01-12' });
+  await app.open({
+    persona: 'free',
+    records: { plan: [plan], workout: workouts },
+    url: OVERVIEW_URL,
+  });
+  await expect(page.getByText('Suas respostas mudaram')).toBeVisible();
+  await app.capture('overview-outdated');
+  await getButton(page, 'Aceitar plano').click();
+  await app.capture('overview-replace');
+});
 
 test('a race date that is too close', async ({ page, app }) => {
   const profile = createProfile({ raceDate: '2027-02-28' });
