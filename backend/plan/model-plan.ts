@@ -1,4 +1,3 @@
-import { warn as logWarning } from 'firebase-functions/logger';
 import { HttpsError } from 'firebase-functions/v2/https';
 
 import { buildPlan, type PlanRequest } from '@/lib/domain/plan/build-plan';
@@ -63,7 +62,6 @@ export async function requestModelPlan(
     });
     if (completion.status === 'refused') return null;
     if (completion.status === 'unavailable') {
-      logWarning(`The model is unavailable: ${completion.reason}`);
       throw new HttpsError('unavailable', 'The model did not answer.');
     }
     if (completion.status === 'invalid') {

@@ -1,4 +1,5 @@
-import OpenAI from 'openai';
+import { warn as logWarning } from 'firebase-functions/logger';
+import OpenAI, { APIError } from 'openai';
 import { zodResponseFormat } from 'openai/helpers/zod';
 import type { ChatCompletion } from 'openai/resources/chat/completions';
 import type { z } from 'zod';
@@ -35,6 +36,11 @@ function parseChoice<Output>(
     : { status: 'invalid', content, errors: describeSchemaIssues(result.error) };
 }
 
+function reportOutage(reason: string): Completion<never> {
+  logWarning(`The model is unavailable: ${reason}.`);
+  return { status: 'unavailable' };
+}
+
 export function createModelClient({ baseUrl, model, apiKey }: ModelConfiguration): ModelClient {
   // Given an empty baseURL, the library would send the request to its own vendor.
   if (baseUrl === '') throw new Error('createModelClient requires a non-empty baseUrl.');
@@ -51,11 +57,13 @@ export function createModelClient({ baseUrl, model, apiKey }: ModelConfiguration
         // The library's own timeout does not cover a response body that stalls.
         const signal = AbortSignal.timeout(timeoutMs);
         const [choice] = (await client.chat.completions.create(body, { signal })).choices;
-        return choice
-          ? parseChoice(choice, schema)
-          : { status: 'unavailable', reason: 'The response has no choices.' };
+        return choice ? parseChoice(choice, schema) : reportOutage('the response has no choices');
       } catch (error) {
-        return { status: 'unavailable', reason: String(error) };
+        // An error's message can quote the request, which holds health data.
+        const httpStatus: unknown = error instanceof APIError ? error.status : undefined;
+        return reportOutage(
+          typeof httpStatus === 'number' ? `HTTP ${httpStatus}` : 'no complete response',
+        );
       }
     },
   };

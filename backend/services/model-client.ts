@@ -22,7 +22,7 @@ export type Completion<Output> =
   /** The model declined, or its content filter stopped it. */
   | { status: 'refused' }
   /** A timeout, a connection failure or an HTTP error. */
-  | { status: 'unavailable'; reason: string };
+  | { status: 'unavailable' };
 
 export interface ModelClient {
   /** Makes one request, with no retry. Every failure of the model is a status, not a rejection. */
