@@ -23,7 +23,8 @@
       }
       input,
       textarea,
-      select {
+      select,
+      [tabindex='-1'] {
         outline: none;
       }
     </style>

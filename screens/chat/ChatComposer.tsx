@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { FieldError } from '@/components/FieldError';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
@@ -65,14 +66,18 @@ export function ChatComposer({ text, onChangeText, onSubmit }: ChatComposerProps
             style={styles.input}
           />
         </View>
-        <IconButton
-          icon={ArrowUp}
-          label={t('chat.composer.send')}
-          color={colors.onAccent}
-          backgroundColor={colors.accent}
-          size={FIELD_HEIGHT}
-          onPress={submitText}
-        />
+        <View>
+          <IconButton
+            icon={ArrowUp}
+            label={t('chat.composer.send')}
+            color={colors.onAccent}
+            backgroundColor={colors.accent}
+            size={FIELD_HEIGHT}
+            onPress={submitText}
+          />
+          {/* Sending empties the field, and a second tap would be refused as an empty message. */}
+          {text === '' && <DoubleTapGuard />}
+        </View>
       </Row>
     </>
   );
