@@ -4,7 +4,7 @@ import { ConfirmSheet } from './ConfirmSheet';
 
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
 it('shows a failure inside the sheet, which covers the rest of the app', async () => {

@@ -5,7 +5,7 @@ import { SystemDateTimePicker } from './date-time-picker.real';
 jest.mock('@react-native-community/datetimepicker', () => 'NativePicker');
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
 it('confirms the date that the picker was left on', () => {
