@@ -90,6 +90,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  ['2027-01-17', 1],
+  ['2027-01-18', 0],
+])('on %s Home shows the injury warning %i times', async (date, expectedCount) => {
+  const records = createSchedule({ profile: { injuries: ['knee'] } });
+  await renderApp({ records, now: `${date}T10:00:00Z` });
+  expect(screen.queryAllByText('Cuidado: joelho')).toHaveLength(expectedCount);
+});
+
 test('a done workout opens its run', async () => {
   const run = createRunOn('2027-01-12', { workoutId: 'easy-1' });
   const { user } = await renderApp({ records: createSchedule({ run }) });

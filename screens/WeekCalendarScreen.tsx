@@ -11,6 +11,7 @@ import {
   isPlanFinished,
   type PlanState,
 } from '@/lib/domain/plan-changes/plan-state';
+import { getPlanWeek } from '@/lib/domain/plan/schedule';
 
 import { SessionExpiredBanner } from './account/SessionExpiredBanner';
 import { HomeHeader } from './home/HomeHeader';
@@ -53,7 +54,8 @@ function ActivePlan({ state, hasDraft }: { state: PlanState; hasDraft: boolean }
       <PlanCalendar key={`${state.plan.id}:${state.today}`} state={state}>
         {hasDraft && <PlanStatusCard status="replacementDraft" />}
         {renderNotices('trailing')}
-        <InjuryWarning plan={state.plan} />
+        {/* The warning describes week 1. It stays on the Plan tab afterwards. */}
+        {getPlanWeek(state.plan.startDate, state.today) <= 1 && <InjuryWarning plan={state.plan} />}
       </PlanCalendar>
       <ReminderPrompt />
     </>

@@ -29,7 +29,7 @@ export type Easing = z.infer<typeof easingSchema>;
 const MAX_WORKOUT_COUNT = 56;
 const workoutIdsSchema = z.array(idSchema).max(MAX_WORKOUT_COUNT);
 const easingsSchema = z.array(easingSchema).max(MAX_WORKOUT_COUNT);
-/** The runs whose effort caused the adjustment. They count toward no later one. */
+/** The runs that caused the adjustment. They count toward no later effort streak. */
 const runIdsSchema = z.array(idSchema).max(3);
 
 const baseSchema = z.object({ id: idSchema, planId: idSchema, createdAt: instantSchema });

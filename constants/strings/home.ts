@@ -1,7 +1,7 @@
 export const home = {
   greetings: { morning: 'Bom dia', afternoon: 'Boa tarde', evening: 'Boa noite' },
   greetingBeforeName: '{{greeting}},',
-  openChat: 'Conversar com o coach',
+  openChat: 'Conversar com o treinador',
   freeRun: 'Corrida livre',
   history: 'Histórico',
   week: {

@@ -34,7 +34,7 @@ export const plan = {
       skipped_other: '{{count}} treinos ficam de fora',
       returnDate: 'Volta: {{date}}',
       unchangedReturn: 'Os treinos seguintes ficam como estão.',
-      shortReturn: 'O primeiro treino da volta vira uma rodagem leve.',
+      shortReturn: 'O primeiro treino da volta fica mais leve.',
       longReturn:
         'Primeiro com metade do volume, depois com três quartos, sempre em ritmo mais lento.',
       endDate: 'O plano ainda termina em {{date}}',

@@ -9,7 +9,7 @@ import { showSuccessToast } from '@/components/toast';
 import { colors } from '@/constants/theme';
 import { useIsPremium } from '@/hooks/use-records';
 import type { Notice } from '@/lib/domain/adaptation/notices';
-import type { Proposal } from '@/lib/domain/adaptation/proposals';
+import { isIntensityAdjustable, type Proposal } from '@/lib/domain/adaptation/proposals';
 import { formatNumber } from '@/lib/domain/format';
 import { formatDate } from '@/lib/domain/format-date';
 import { getUpcomingWorkouts, type PlanState } from '@/lib/domain/plan-changes/plan-state';
@@ -99,7 +99,7 @@ export function FatigueNotice({ notice }: NoticeProps<'fatigue'>): ReactElement 
 
 export function IntensityNotice({ state, notice }: NoticeProps<'intensity'>): ReactElement | null {
   const { t } = useTranslation();
-  const workout = getUpcomingWorkouts(state).find(isHardWorkout);
+  const workout = getUpcomingWorkouts(state).find(isIntensityAdjustable);
   if (!workout) return null;
   const { icon, title, reason } = getAdjustmentAppearance(notice.adjustment);
   const factor = formatNumber(workout.intensityFactor, 2);

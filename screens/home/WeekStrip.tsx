@@ -15,6 +15,35 @@ const WEEKS = Array.from({ length: PLAN_WEEK_COUNT }, (_, index) => index + 1);
 
 const MemoizedDayPill = memo(DayPill);
 
+interface WeekPageProps {
+  state: PlanState;
+  week: number;
+  width: number;
+  /** Null on the pages that are out of view, so that a selection does not render them again. */
+  selectedDate: CalendarDate | null;
+  onSelectDate: (date: CalendarDate) => void;
+}
+
+function WeekPage({ state, week, width, selectedDate, onSelectDate }: WeekPageProps): ReactElement {
+  return (
+    <Row role="radiogroup" aria-hidden={!selectedDate} gap={0} style={[styles.week, { width }]}>
+      {getPlanWeekDates(state.plan.startDate, week).map((date) => (
+        <View key={date} style={styles.day}>
+          <MemoizedDayPill
+            date={date}
+            progress={getDayProgress(state, date)[0]}
+            isSelected={date === selectedDate}
+            isToday={date === state.today}
+            onSelect={onSelectDate}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const MemoizedWeekPage = memo(WeekPage);
+
 export interface WeekStripHandle {
   scrollToWeek: (week: number) => void;
 }
@@ -41,8 +70,7 @@ export function WeekStrip({
   onSelectDate,
   onWeekChange,
 }: WeekStripProps): ReactElement {
-  const { startDate } = state.plan;
-  const selectedWeek = getPlanWeek(startDate, selectedDate);
+  const selectedWeek = getPlanWeek(state.plan.startDate, selectedDate);
   const [initialIndex] = useState(selectedWeek - 1);
   const listRef = useRef<FlatList<number>>(null);
 
@@ -55,27 +83,6 @@ export function WeekStrip({
     if (week !== selectedWeek) onWeekChange(week);
   };
 
-  const renderWeek = (week: number): ReactElement => (
-    <Row
-      role="radiogroup"
-      aria-hidden={week !== selectedWeek}
-      gap={0}
-      style={[styles.week, { width: pageWidth }]}
-    >
-      {getPlanWeekDates(startDate, week).map((date) => (
-        <View key={date} style={styles.day}>
-          <MemoizedDayPill
-            date={date}
-            progress={getDayProgress(state, date)[0]}
-            isSelected={date === selectedDate}
-            isToday={date === state.today}
-            onSelect={onSelectDate}
-          />
-        </View>
-      ))}
-    </Row>
-  );
-
   return (
     <FlatList
       ref={listRef}
@@ -85,7 +92,15 @@ export function WeekStrip({
       showsHorizontalScrollIndicator={false}
       data={WEEKS}
       keyExtractor={String}
-      renderItem={({ item }) => renderWeek(item)}
+      renderItem={({ item: week }) => (
+        <MemoizedWeekPage
+          state={state}
+          week={week}
+          width={pageWidth}
+          selectedDate={week === selectedWeek ? selectedDate : null}
+          onSelectDate={onSelectDate}
+        />
+      )}
       getItemLayout={(_, index) => ({ length: pageWidth, offset: pageWidth * index, index })}
       initialScrollIndex={initialIndex}
       initialNumToRender={1}

@@ -76,6 +76,8 @@ function listDates(period: PausePeriod): CalendarDate[] {
 
 interface PeriodCalendarProps {
   period: PausePeriod;
+  /** The calendar turns to its month whenever it changes. */
+  visibleDate: CalendarDate;
   /** The dates that can be picked. It contains `period`. */
   selectablePeriod: PausePeriod;
   onSelectDate: (date: CalendarDate) => void;
@@ -83,6 +85,7 @@ interface PeriodCalendarProps {
 
 export function PeriodCalendar({
   period,
+  visibleDate,
   selectablePeriod,
   onSelectDate,
 }: PeriodCalendarProps): ReactElement {
@@ -97,7 +100,7 @@ export function PeriodCalendar({
   });
   return (
     <Calendar
-      initialDate={period.startDate}
+      initialDate={visibleDate}
       firstDay={MONDAY}
       monthFormat={calendarLocale.monthFormat}
       markedDates={Object.fromEntries(markings)}

@@ -58,6 +58,7 @@ export function PeriodPicker({ state, period, onChange }: PeriodPickerProps): Re
       </Row>
       <PeriodCalendar
         period={period}
+        visibleDate={period[editedBoundary]}
         selectablePeriod={getSelectablePeriod(state, period, editedBoundary)}
         onSelectDate={selectDate}
       />

@@ -35,7 +35,7 @@ function getInstructionKey({
   if (segment.kind === 'recovery') return workout.type === 'fartlek' ? 'jog' : 'recovery';
   if (segment.kind !== 'run' || isEffortBased(workout)) return 'jog';
   if (!isHardWorkout(workout)) return 'steady';
-  return workout.paceZone === 'threshold' ? 'threshold' : 'hard';
+  return workout.paceZone ?? 'interval';
 }
 
 function SegmentTarget({ segment, workout }: SegmentRowProps): ReactElement {
@@ -43,7 +43,7 @@ function SegmentTarget({ segment, workout }: SegmentRowProps): ReactElement {
   const isAnyPace = segment.kind === 'recovery' || isWalk(segment);
   if (isAnyPace || isEffortBased(workout)) {
     return (
-      <AppText variant="caption" align="right" style={styles.effortTarget}>
+      <AppText variant="caption">
         {t(isAnyPace ? 'workout.anyPace' : 'workout.conversationPace')}
       </AppText>
     );
@@ -61,14 +61,16 @@ function SegmentRow({ segment, workout }: SegmentRowProps): ReactElement {
     <Row accessible role="listitem">
       <View style={[styles.marker, { backgroundColor: getSegmentColor(segment, category) }]} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{name}</AppText>
+        <Row isSpread isWrapping gap={0} style={styles.heading}>
+          <AppText variant="bodyStrong">{name}</AppText>
+          <SegmentTarget segment={segment} workout={workout} />
+        </Row>
         <AppText variant="caption">
           {t(`workout.instructions.${getInstructionKey({ segment, workout })}`, {
             amount: describeStepAmount(segment),
           })}
         </AppText>
       </View>
-      <SegmentTarget segment={segment} workout={workout} />
     </Row>
   );
 }
@@ -104,5 +106,5 @@ const styles = StyleSheet.create({
   block: { paddingVertical: spacing.md },
   marker: { alignSelf: 'stretch', width: spacing.xs, borderRadius: radii.pill },
   text: { flex: 1 },
-  effortTarget: { maxWidth: '42%' },
+  heading: { columnGap: spacing.md },
 });

@@ -17,6 +17,16 @@ import {
 import type { Workout } from '@/types/plan';
 import type { Run } from '@/types/run';
 
+const MAX_MINUTES_WITHOUT_HOURS = 99;
+
+function getDurationStat(durationS: number): StatProps {
+  const label = t('common.metrics.duration');
+  const minutes = Math.round(durationS / 60);
+  return minutes > MAX_MINUTES_WITHOUT_HOURS
+    ? { label, value: formatDuration(minutes * 60) }
+    : { label, value: formatNumber(minutes), unit: t('common.units.min') };
+}
+
 function getIntensityStat(workout: Workout, isPacePreferred: boolean): StatProps {
   const mainSegment = getTargetSegments(workout).find(({ kind }) => kind === 'run');
   if (!isPacePreferred || !mainSegment || isEffortBased(workout)) {
@@ -47,7 +57,6 @@ export function WorkoutStats({
   const { t } = useTranslation();
   const segments = getTargetSegments(workout);
   const distance = formatKm(getTotalDistanceM(segments), 1);
-  const minutes = formatNumber(getTotalDurationS(segments) / 60);
   return (
     <>
       <SegmentChart
@@ -58,7 +67,7 @@ export function WorkoutStats({
       <StatRow
         stats={[
           { label: t('common.metrics.distance'), value: distance, unit: t('common.units.km') },
-          { label: t('common.metrics.duration'), value: minutes, unit: t('common.units.min') },
+          getDurationStat(getTotalDurationS(segments)),
           getIntensityStat(workout, isPacePreferred),
         ]}
       />

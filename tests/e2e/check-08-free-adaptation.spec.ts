@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser';
 import { createSchedule } from '../support/schedule';
+import { buyTrial } from './paywall-steps';
 import { logTwoRuns, openWorkout } from './schedule-steps';
 
 test('8. Free adaptation: two runs with RPE 9 show a suggestion and change no target', async ({
@@ -7,6 +8,9 @@ test('8. Free adaptation: two runs with RPE 9 show a suggestion and change no ta
   app,
 }) => {
   await app.open({ records: createSchedule(), now: '2027-01-17T13:00:00Z' });
+  await buyTrial(page);
+  await app.setDevSettings({ billingOutcome: 'expired' });
+  await expect(page.getByRole('button', { name: 'Conhecer o Premium' })).toBeVisible();
 
   await logTwoRuns(page, { rpe: 9 });
 

@@ -49,6 +49,8 @@ test('Workout Detail, Move and Skip', async ({ page, app }) => {
   await app.capture('home-missed');
   await app.navigate('/workout/intervals-1');
   await app.capture('workout');
+  await scrollTo(page, 'Repita 5 vezes');
+  await app.capture('workout-segments');
   await tapButton(page, 'Entenda o treino');
   await scrollTo(page, 'Entenda o treino');
   await app.capture('workout-glossary');

@@ -91,10 +91,30 @@ describe('pain', () => {
     expect(getKinds({ runs, adjustments: [createAdjustment(proposal)] })).toEqual([]);
   });
 
+  describe('with fatigue on the same runs', () => {
+    const strainedRuns = createRatedRunPair({ rpe: 9, painAreas: ['knee'] });
+
+    test('shows one card', () => {
+      expect(getKinds({ runs: strainedRuns })).toEqual(['pain']);
+    });
+
+    test('shows no card once the easy week is accepted', () => {
+      const [{ proposal }] = findNotices({ runs: strainedRuns });
+      expect(getKinds({ runs: strainedRuns, adjustments: [createAdjustment(proposal)] })).toEqual(
+        [],
+      );
+    });
+  });
+
   test('is still reported when the same runs lowered the intensity', () => {
     const adjustments = [createIntensityStep({ runIds: runs.map(({ id }) => id) })];
     expect(getKinds({ runs, adjustments })).toEqual(['pain', 'intensity']);
   });
+});
+
+test('an intensity step is not shown during a pause', () => {
+  const adjustments = [createIntensityStep(), createPause({ id: 'pause-1' })];
+  expect(getKinds({ adjustments })).toEqual([]);
 });
 
 test('an intensity step is not shown after 7 days', () => {

@@ -58,7 +58,6 @@ function findIntensityNotice(state: PlanState): Notice | null {
 }
 
 function findInactivityNotice(state: PlanState): Notice | null {
-  if (findPauseOn(state, state.today)) return null;
   const period = findAbsence(state);
   if (period) {
     return { id: `absence-${state.plan.id}-${period.startDate}`, kind: 'absence', period };
@@ -86,21 +85,25 @@ function findProfileNotice({ plan }: PlanState, profile: Profile | undefined): N
   return isEdited ? { id: `profile-${updatedAtMs}`, kind: 'profile' } : null;
 }
 
-/** The notices that have not been dismissed, most urgent first. */
+/** The undismissed notices, most urgent first. A paused or finished plan reports only pain. */
 export function getNotices(
   state: PlanState,
   { isPremium, profile }: { isPremium: boolean; profile?: Profile },
 ): Notice[] {
-  const notices = isPlanFinished(state)
-    ? [findPainNotice(state)]
-    : [
+  const isTraining = !isPlanFinished(state) && !findPauseOn(state, state.today);
+  const notices = isTraining
+    ? [
         findPainNotice(state),
         findFatigueNotice(state, isPremium),
         findIntensityNotice(state),
         findInactivityNotice(state),
         findProfileNotice(state, profile),
-      ];
-  return notices
+      ]
+    : [findPainNotice(state)];
+  const openNotices = notices
     .filter((notice) => notice !== null)
     .filter((notice) => !hasMarker(state.adjustments, 'dismissal', notice.id));
+  // The easy week that pain offers includes the swap that fatigue would offer.
+  const hasPain = openNotices.some(({ kind }) => kind === 'pain');
+  return hasPain ? openNotices.filter(({ kind }) => kind !== 'fatigue') : openNotices;
 }

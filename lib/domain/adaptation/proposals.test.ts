@@ -41,6 +41,12 @@ describe('a step down', () => {
     expect(proposeStep(runs).workoutIds).toEqual(['intervals-7', 'intervals-8']);
   });
 
+  test('leaves the rehearsal of the race pace unchanged', () => {
+    const runs = ['2027-02-19', '2027-02-20'].map((date) => createRunOn(date, { rpe: 9 }));
+    const workouts = { 'intervals-8': { paceZone: 'race' } };
+    expect(proposeStep(runs, { workouts }).workoutIds).toEqual(['intervals-7']);
+  });
+
   test('takes its id from the last run, in whatever order the runs are stored', () => {
     const runs = createRatedRunPair({ rpe: 9 }).reverse();
     expect(proposeStep(runs, { today: '2027-01-12' }).id).toBe('intensity-run-2027-01-12');

@@ -23,6 +23,11 @@ function getRunIds(streak: RunStreak): string[] {
   return streak.runs.map((run) => run.id);
 }
 
+/** A rehearsal of the race pace would lose its purpose at any other pace. */
+export function isIntensityAdjustable(workout: Workout): boolean {
+  return isHardWorkout(workout) && workout.paceZone !== 'race';
+}
+
 /** The automatic Premium step, or null when no streak calls for one or it would change nothing. */
 export function proposeIntensityStep(state: PlanState): Proposal<IntensityAdjustment> | null {
   const strainedStreak = findStrainedStreak(state);
@@ -30,9 +35,9 @@ export function proposeIntensityStep(state: PlanState): Proposal<IntensityAdjust
   if (!streak) return null;
   const direction = strainedStreak ? 'down' : 'up';
   const workouts = getAdjustableWorkouts(state).filter((workout) =>
-    isHardWorkout(getOriginalWorkout(state, workout)),
+    isIntensityAdjustable(getOriginalWorkout(state, workout)),
   );
-  const next = getUpcomingWorkouts(state).find(isHardWorkout);
+  const next = getUpcomingWorkouts(state).find(isIntensityAdjustable);
   if (!next) return null;
   const factor = getAdjustedWorkout(state, next).intensityFactor;
   if (stepIntensityFactor(factor, direction) === factor) return null;
@@ -73,7 +78,7 @@ export function proposeEasyWeek(state: PlanState, streak: RunStreak): Proposal<E
     id: `pain-${streak.lastRunId}`,
     kind: 'easing',
     reason: 'pain',
-    runIds: [],
+    runIds: getRunIds(streak),
     easings: getUpcomingWorkouts(state)
       .filter((workout) => !workout.isRace && workout.date <= endDate)
       .map((workout) => ({

@@ -34,7 +34,7 @@ function findLatestRuns(state: PlanState, runCount: number): RunStreak | null {
   return { runs, lastRunId: lastRun.id };
 }
 
-/** True when the run has caused an effort adjustment, after which the count restarts. */
+/** True when the run has caused an adjustment, after which the effort count restarts. */
 function isCounted(state: PlanState, run: Run): boolean {
   return state.adjustments.some(
     (adjustment) => 'runIds' in adjustment && adjustment.runIds.includes(run.id),

@@ -25,6 +25,12 @@ describe('getPauseEffects', () => {
     });
   });
 
+  test('shortens a long run that comes first after a short break', () => {
+    expect(getVolumeRatios(createScheduleState(), '2027-01-14', '2027-01-16')).toEqual({
+      'long-1': 0.75,
+    });
+  });
+
   test('returns at 50% and then 75% for as many days as a long break lasted', () => {
     expect(getVolumeRatios(createScheduleState(), '2027-01-18', '2027-01-23')).toEqual({
       'long-2': 0.5,

@@ -20,6 +20,7 @@ const LONG_BREAK_DAY_COUNT = 6;
 const RETURN_VOLUME_RATIOS = { firstHalf: 0.5, secondHalf: 0.75 };
 /** Daniels' VDOT loss, from about 1% after a week off to 7% after four, applied to the pace. */
 const RETURN_SLOWDOWN = { perDay: 0.003, max: 0.07 };
+const SHORT_BREAK_LONG_RUN_RATIO = 0.75;
 const MAX_LONGEST_RUN_GROWTH = 1.1;
 
 export function isLongBreak(period: PausePeriod): boolean {
@@ -85,6 +86,7 @@ function getReturnEasings(state: PlanState, period: PausePeriod): Easing[] {
     .map((workout) => getOriginalWorkout(state, workout));
   if (isLongBreak(period)) return getLongBreakEasings(state, period, workouts);
   const [first] = workouts;
+  if (first?.type === 'long') return [{ original: first, volumeRatio: SHORT_BREAK_LONG_RUN_RATIO }];
   return first && isHardWorkout(first) ? [{ original: first, volumeRatio: 1 }] : [];
 }
 
