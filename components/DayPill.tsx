@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
-import { getWorkoutCategory } from '@/constants/workout-appearance';
 import { formatDate } from '@/lib/domain/format-date';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { WorkoutProgress } from '@/lib/domain/plan/workout-status';
 import type { CalendarDate } from '@/types/primitives';
 

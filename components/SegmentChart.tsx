@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '@/constants/theme';
-import { WORKOUT_APPEARANCE, type WorkoutCategory } from '@/constants/workout-appearance';
+import { WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
 import { expandSegments, getStepDurationS, isWalk } from '@/lib/domain/plan/segments';
+import type { WorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Segment } from '@/types/plan';
 
 const HEIGHT_RATIOS = { hard: 1, steady: 0.7, gentle: 0.36, recovery: 0.24 };

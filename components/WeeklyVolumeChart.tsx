@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
-import { getWorkoutCategory, WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
+import { WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
 import { formatKm } from '@/lib/domain/format';
 import { getVolumeM, groupWorkoutsByWeek } from '@/lib/domain/plan/weeks';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Workout } from '@/types/plan';
 
 import { AppText } from './AppText';

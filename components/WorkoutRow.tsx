@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '@/constants/theme';
-import { getWorkoutCategory, WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
+import { WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
 import { describeMinutes, getWorkoutTitle } from '@/constants/workout-text';
 import { capitalizeFirst, formatKm } from '@/lib/domain/format';
 import { formatDate } from '@/lib/domain/format-date';
 import { getTotalDistanceM, getTotalDurationS } from '@/lib/domain/plan/segments';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Workout } from '@/types/plan';
 
 import { AppText } from './AppText';

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, colors, radii } from '@/constants/theme';
-import { getWorkoutCategory, WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
+import { WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { WorkoutProgress } from '@/lib/domain/plan/workout-status';
 import type { WorkoutStatus } from '@/types/plan';
 

@@ -1,6 +1,7 @@
 import { capitalizeFirst } from '@/lib/domain/format';
 import { isEffortBased } from '@/lib/domain/plan/effort';
 import { getMidPace, type WorkoutStep } from '@/lib/domain/plan/segments';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Cue } from '@/lib/domain/tracking/cues';
 import { getTreadmillSpeedKmh, hasPaceTarget } from '@/lib/domain/tracking/live-metrics';
 import type { Workout } from '@/types/plan';
@@ -68,7 +69,7 @@ function describeTarget(step: WorkoutStep, workout: Workout, isTreadmill: boolea
 }
 
 function describeStep(step: WorkoutStep, workout: Workout, isTreadmill: boolean): string {
-  const name = getStepName(step, workout.isRace ? 'race' : workout.type);
+  const name = getStepName(step, getWorkoutCategory(workout));
   const title =
     step.kind === 'run' && step.repeat > 1
       ? t('cues.repeat', {

@@ -4,11 +4,12 @@ import Heart from 'lucide-react-native/icons/heart';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 
+import { getWorkoutCategory, type WorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Run } from '@/types/run';
 
 import { t } from './i18n';
 import { colors } from './theme';
-import { getWorkoutCategory, WORKOUT_APPEARANCE, type WorkoutCategory } from './workout-appearance';
+import { WORKOUT_APPEARANCE } from './workout-appearance';
 
 type RunOrigin = Run['source'] | 'treadmill';
 

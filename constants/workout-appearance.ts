@@ -6,19 +6,9 @@ import Route from 'lucide-react-native/icons/route';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import Zap from 'lucide-react-native/icons/zap';
 
-import type { WorkoutType } from '@/types/plan';
+import type { WorkoutCategory } from '@/lib/domain/plan/workout-category';
 
 import { colors } from './theme';
-
-/** A workout type as it is shown: the race looks different from other long runs. */
-export type WorkoutCategory = WorkoutType | 'race';
-
-export function getWorkoutCategory(workout: {
-  type: WorkoutType;
-  isRace: boolean;
-}): WorkoutCategory {
-  return workout.isRace ? 'race' : workout.type;
-}
 
 export const WORKOUT_APPEARANCE: Record<WorkoutCategory, { color: string; icon: LucideIcon }> = {
   easy: { color: colors.easy, icon: Footprints },

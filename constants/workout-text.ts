@@ -1,11 +1,11 @@
 import { formatKm } from '@/lib/domain/format';
 import { isEffortBased, isWalkOnly } from '@/lib/domain/plan/effort';
 import { getStepDurationS, getTotalDistanceM, isWalk } from '@/lib/domain/plan/segments';
+import type { WorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Phase, Segment, Workout } from '@/types/plan';
 
 import { t } from './i18n';
 import type { workoutText } from './strings/workout-text';
-import type { WorkoutCategory } from './workout-appearance';
 
 const MAX_DISTANCE_SHOWN_IN_METERS = 1000;
 const MAX_SHORT_INTERVAL_S = 150;

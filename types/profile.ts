@@ -32,7 +32,6 @@ export const GOAL_DISTANCE_M: Record<Goal, number> = {
 };
 
 export const sexSchema = z.enum(['female', 'male', 'other']);
-export type Sex = z.infer<typeof sexSchema>;
 
 /** Used for both a profile's injuries and a run's pain areas. */
 export const bodyAreaSchema = z.enum([
@@ -88,4 +87,3 @@ export const userSchema = z.object({
   createdAt: instantSchema,
   locale: z.literal('pt-BR'),
 });
-export type User = z.infer<typeof userSchema>;

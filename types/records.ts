@@ -37,7 +37,6 @@ export const recordSchemas = { ...ownerRecordSchemas, ...serverRecordSchemas };
 
 export type Collection = keyof typeof recordSchemas;
 export type OwnerCollection = keyof typeof ownerRecordSchemas;
-export type ServerCollection = keyof typeof serverRecordSchemas;
 export type RecordData<C extends Collection> = z.infer<(typeof recordSchemas)[C]>;
 
 /** A write to one record. A null `data` deletes it. */

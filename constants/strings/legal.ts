@@ -23,7 +23,7 @@ export const legal = {
       },
       {
         title: 'Assinatura Premium',
-        body: 'O Premium é mensal ou anual, cobrado pela App Store ou pelo Google Play, pelo preço mostrado antes da compra. O teste grátis de 7 dias vale uma vez por conta. A assinatura se renova sozinha até você cancelar na loja, e o acesso continua até o fim do período pago. Excluir a conta ou o aplicativo não cancela a assinatura.',
+        body: 'O Premium é mensal ou anual, cobrado pela loja de aplicativos do seu celular, pelo preço mostrado antes da compra. O teste grátis de 7 dias vale uma vez por conta. A assinatura se renova sozinha até você cancelar na loja, e o acesso continua até o fim do período pago. Excluir a conta ou o aplicativo não cancela a assinatura.',
       },
       {
         title: 'Garantia de evolução',

@@ -11,9 +11,10 @@ import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import { WorkoutStatusChip } from '@/components/WorkoutStatusBadge';
 import { colors, spacing } from '@/constants/theme';
-import { getWorkoutCategory, WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
+import { WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
 import { isWorkoutEased } from '@/lib/domain/adaptation/adjustment-log';
 import { formatDate } from '@/lib/domain/format-date';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 
 import { getWorkoutHeadline } from '../plan/plan-text';
 import { UndoSkipButton } from '../workout/UndoSkipButton';

@@ -5,9 +5,10 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { SegmentChart } from '@/components/SegmentChart';
 import { colors } from '@/constants/theme';
-import { getWorkoutCategory, WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
+import { WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
 import { describeMinutes, getWorkoutTitle } from '@/constants/workout-text';
 import { getTargetSegments, getTotalDurationS } from '@/lib/domain/plan/segments';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Workout } from '@/types/plan';
 
 /** What the runner is about to start. A null `workout` is a free run. */

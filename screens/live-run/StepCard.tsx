@@ -6,10 +6,10 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { getSegmentColor, SegmentChart } from '@/components/SegmentChart';
 import { t } from '@/constants/i18n';
 import { colors, spacing } from '@/constants/theme';
-import { getWorkoutCategory } from '@/constants/workout-appearance';
 import { formatDuration, formatKm, formatNumber } from '@/lib/domain/format';
 import { isEffortBased } from '@/lib/domain/plan/effort';
 import type { WorkoutStep } from '@/lib/domain/plan/segments';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import { getRemainingAmount, getStepAmount } from '@/lib/domain/tracking/guidance';
 import {
   getCurrentPace,

@@ -1,7 +1,7 @@
 import { t } from '@/constants/i18n';
-import { getWorkoutCategory } from '@/constants/workout-appearance';
 import { describeStepAmount, getStepName } from '@/constants/workout-text';
 import type { WorkoutStep } from '@/lib/domain/plan/segments';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Workout } from '@/types/plan';
 
 /** `Tiro 4 de 6`, or the name alone for a step that is not a repeated effort. */

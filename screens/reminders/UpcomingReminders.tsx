@@ -8,11 +8,12 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { describeReminder } from '@/constants/reminder-text';
 import { colors } from '@/constants/theme';
-import { getWorkoutCategory, WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
+import { WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
 import { getWorkoutTitle } from '@/constants/workout-text';
 import { toCalendarDate } from '@/lib/domain/calendar';
 import { capitalizeFirst } from '@/lib/domain/format';
 import { formatDate, formatTimeOfDay } from '@/lib/domain/format-date';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Reminder } from '@/lib/domain/reminders/reminder-schedule';
 
 const SHOWN_REMINDER_COUNT = 4;

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getRunCategory } from '@/constants/run-appearance';
 import { colors } from '@/constants/theme';
-import { WORKOUT_APPEARANCE, type WorkoutCategory } from '@/constants/workout-appearance';
+import { WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
 import { getStepName } from '@/constants/workout-text';
 import { formatPaceRange } from '@/lib/domain/format';
 import { isEffortBased } from '@/lib/domain/plan/effort';
 import { isWalk } from '@/lib/domain/plan/segments';
+import type { WorkoutCategory } from '@/lib/domain/plan/workout-category';
 import { getSegmentVerdict, type SegmentVerdict } from '@/lib/domain/runs/segment-results';
 import type { Workout } from '@/types/plan';
 import type { Run, SegmentResult } from '@/types/run';

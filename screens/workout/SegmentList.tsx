@@ -10,7 +10,6 @@ import { getSegmentColor } from '@/components/SegmentChart';
 import { Figure } from '@/components/Stat';
 import type { workout as workoutStrings } from '@/constants/strings/workout';
 import { colors, radii, spacing } from '@/constants/theme';
-import { getWorkoutCategory } from '@/constants/workout-appearance';
 import { describeStepAmount, getStepName } from '@/constants/workout-text';
 import { formatPaceRange } from '@/lib/domain/format';
 import { isEffortBased } from '@/lib/domain/plan/effort';
@@ -20,6 +19,7 @@ import {
   isHardWorkout,
   isWalk,
 } from '@/lib/domain/plan/segments';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Segment, Workout } from '@/types/plan';
 
 interface SegmentRowProps {

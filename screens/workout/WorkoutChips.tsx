@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
-import { getWorkoutCategory, WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
+import { WORKOUT_APPEARANCE } from '@/constants/workout-appearance';
 import { formatNumber } from '@/lib/domain/format';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Workout } from '@/types/plan';
 
 export function CategoryChip({ workout }: { workout: Workout }): ReactElement {

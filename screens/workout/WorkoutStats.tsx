@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { SegmentChart } from '@/components/SegmentChart';
 import { type StatProps, StatRow } from '@/components/Stat';
 import { t } from '@/constants/i18n';
-import { getWorkoutCategory } from '@/constants/workout-appearance';
 import { formatDuration, formatKm, formatNumber, formatPace } from '@/lib/domain/format';
 import { getExpectedEffort, isEffortBased } from '@/lib/domain/plan/effort';
 import {
@@ -14,6 +13,7 @@ import {
   getTotalDurationS,
   isHardWorkout,
 } from '@/lib/domain/plan/segments';
+import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
 import type { Workout } from '@/types/plan';
 import type { Run } from '@/types/run';
 
