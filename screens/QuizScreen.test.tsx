@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { EMPTY_ANSWERS } from '@/lib/domain/quiz/answers';
 import { savedQuizDraft } from '@/lib/storage/quiz-draft';
 import { getRecords } from '@/lib/stores/record-store';
-import { USER_ID } from '@/tests/support/records';
+import { createProfile, createRun, USER_ID } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
 
 const VALID_ANSWERS = {
@@ -92,4 +92,16 @@ it('returns to an earlier step whose answer has expired', async () => {
   const { user } = await renderStep('injuries', { raceDate: '2027-02-01' });
   await pressButton(user, 'Criar meu plano');
   expect(screen).toHavePathname('/quiz/goal');
+});
+
+it('offers the 10K to a beginner who has just finished the 5K', async () => {
+  const { user } = await renderApp({
+    url: '/quiz?goal=10k',
+    records: {
+      profile: createProfile({ level: 'never', goal: '5k' }),
+      run: [createRun({ isRace: true })],
+    },
+  });
+  await pressButton(user, 'Continuar');
+  expect(await screen.findByRole('radio', { name: /Mais fôlego/ })).toBeChecked();
 });

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { isRaceDateTooClose } from '@/lib/domain/plan/schedule';
 import { EMPTY_ANSWERS, toQuizAnswers } from '@/lib/domain/quiz/answers';
+import { applyRecentRuns } from '@/lib/domain/quiz/recent-runs';
 import { savedQuizDraft } from '@/lib/storage/quiz-draft';
 import type { Instant } from '@/types/primitives';
 import type { Goal } from '@/types/profile';
@@ -23,7 +24,8 @@ function createInitialAnswers(): QuizAnswers {
     '';
   if (!profile) return { ...EMPTY_ANSWERS, displayName };
   const raceDate = isRaceDateTooClose(profile.raceDate, getToday()) ? null : profile.raceDate;
-  return { ...toQuizAnswers(profile, displayName), raceDate };
+  const currentProfile = applyRecentRuns(profile, getRecords().run.values(), getToday());
+  return { ...toQuizAnswers(currentProfile, displayName), raceDate };
 }
 
 function getProfileUpdatedAt(): Instant | null {
