@@ -14,7 +14,7 @@ async function signInWithEmail(page, app) {
   await page.getByLabel('Código de acesso').fill(await app.readSignInCode(email));
 }
 
-test('check 1, new install: the accepted plan has 8 weeks of 3 workouts, some of them hard', async ({
+test('1. New install: the accepted plan has 8 weeks of 3 workouts, some of them hard', async ({
   page,
   app,
 }) => {

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser';
 import { clickContinue, getOption } from './quiz-steps';
 
-test('check 2: goal cap', async ({ page, app }) => {
+test('2. Goal cap: someone who has never run can choose only the 5K', async ({ page, app }) => {
   await app.open({ persona: 'new' });
 
   await getOption(page, 'Ainda não corro').click();

@@ -3,7 +3,7 @@ import { readRecords } from '@/backend/records';
 import { expect, test } from '../support/browser';
 import { completeQuiz } from './quiz-steps';
 
-test('check 3, AI failure: "Usar plano básico" makes a plan with source template', async ({
+test('3. AI failure: "Usar plano básico" makes a plan with source template', async ({
   page,
   app,
 }) => {

@@ -13,7 +13,7 @@ function readDevClockMs(page) {
   );
 }
 
-test('Locked-screen run', async ({ page, app }) => {
+test('4. Locked-screen run: distance, time and the route continue', async ({ page, app }) => {
   await app.open({ persona: 'free', url: '/run/live', settings: { runnerMotion: 'walking' } });
   await startRun(page);
 

@@ -6,7 +6,7 @@ import { finishRun, runUntil, startRun } from './run-steps';
 
 const SYNC_TIMEOUT_MS = 30_000;
 
-test('Offline run', async ({ page, app }) => {
+test('5. Offline run: it is local, then synced after reconnecting', async ({ page, app }) => {
   const { dependencies, userId } = await app.open({
     records: { profile: createProfile() },
     settings: { isOffline: true, locationAccess: 'granted' },

@@ -4,7 +4,7 @@ import { finishRun, startRun } from './run-steps';
 
 // A treadmill run, because its distance can be exactly 5.00 km. The formula gives
 // round(70 × 5 × 1.036) = 363 kcal.
-test('Calories', async ({ page, app }) => {
+test('6. Calories: 70 kg over 5.00 km shows 363 kcal', async ({ page, app }) => {
   await app.open({
     records: { profile: createProfile({ weightKg: 70 }) },
     settings: { locationAccess: 'granted' },

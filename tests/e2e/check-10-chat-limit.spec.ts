@@ -2,7 +2,10 @@ import { expect, test } from '../support/browser';
 import { createCoachRecords } from '../support/coach-records';
 import { sendChatMessage } from './chat-steps';
 
-test('Chat limit: a free user gets a limit notice on the 11th message', async ({ page, app }) => {
+test('10. Chat limit: a free runner gets a limit notice on the 11th message', async ({
+  page,
+  app,
+}) => {
   await app.open({ records: createCoachRecords(), url: '/chat' });
   for (let sentCount = 1; sentCount <= 10; sentCount += 1) {
     await sendChatMessage(page, `Pergunta ${sentCount}`);

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/browser';
 
-test('Denied location', async ({ page, app }) => {
+test('12. Denied location: the explainer offers the manual log', async ({ page, app }) => {
   await app.open({ persona: 'free', settings: { locationAccess: 'denied' } });
 
   await page.getByRole('button', { name: /^Iniciar/ }).click();
