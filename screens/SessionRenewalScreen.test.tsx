@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAuthService, FAKE_AUTH_USER } from '@/dev/auth.fake';
 import { FunctionCallError } from '@/lib/domain/errors';
+import { writeCodeRequest } from '@/lib/storage/code-request-storage';
 import { getRecords, saveRecord } from '@/lib/stores/record-store';
 import { createProfile, createRun } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
@@ -55,6 +56,14 @@ test('signing in again with a code returns to Home and syncs', async () => {
   expect(
     await screen.findByRole('button', { name: 'Sincronização: Tudo sincronizado' }),
   ).toBeOnTheScreen();
+});
+
+test('a code requested before a restart can still be entered', async () => {
+  const { user } = await renderExpiredSession();
+  const expiresAtMs = Date.now() + 60_000;
+  await writeCodeRequest({ email: FAKE_AUTH_USER.email, resendAtMs: 0, expiresAtMs });
+  await user.press(await screen.findByRole('button', { name: 'Entrar de novo' }));
+  expect(await screen.findByLabelText('Código de acesso')).toBeOnTheScreen();
 });
 
 test('signing in as another account shows nothing of the first', async () => {

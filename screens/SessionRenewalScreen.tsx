@@ -1,5 +1,5 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -10,7 +10,7 @@ import { StateView } from '@/components/StateView';
 import { showSuccessToast } from '@/components/toast';
 import { useRecordStore } from '@/lib/stores/record-store';
 import { useSessionStore } from '@/lib/stores/session-store';
-import { requestSignInCode, useSignInStore } from '@/lib/stores/sign-in-store';
+import { requestSignInCode, restoreCodeRequest, useSignInStore } from '@/lib/stores/sign-in-store';
 
 import { CodeForm } from './sign-in/CodeForm';
 import { SignInOptions } from './sign-in/SignInOptions';
@@ -22,6 +22,12 @@ export function SessionRenewalScreen(): ReactElement {
   const userId = useRecordStore((state) => state.userId);
   const request = useSignInStore((state) => state.codeRequest);
   const [isCodeSent, setIsCodeSent] = useState(false);
+
+  useEffect(() => {
+    void restoreCodeRequest().then((storedRequest) => {
+      if (storedRequest?.email === email) setIsCodeSent(true);
+    });
+  }, [email]);
 
   async function sendCode(): Promise<void> {
     if (email === null) throw new Error('The account has no e-mail address.');

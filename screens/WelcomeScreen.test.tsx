@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeSocialSignInService } from '@/dev/social-sign-in.fake';
 import { FunctionCallError } from '@/lib/domain/errors';
+import { readCodeRequest } from '@/lib/storage/code-request-storage';
+import { requestSignInCode, useSignInStore } from '@/lib/stores/sign-in-store';
 import { createProfile } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
 import { setDevSettings } from '@/tests/support/services';
@@ -112,6 +114,43 @@ describe('e-mail code', () => {
     expect(getButton('Reenviar código em 0:30')).toBeDisabled();
     await act(() => jest.advanceTimersByTimeAsync(31_000));
     expect(getButton('Reenviar código')).toBeEnabled();
+  });
+});
+
+describe('a restart after requesting a code', () => {
+  function restartAfter(elapsedMs) {
+    return renderWelcome({
+      prepare: async ({ functions }) => {
+        functions.setHandler(requestCodeContract, () => ({ resendDelayS: 30 }));
+        await requestSignInCode('marina@passada.test');
+        useSignInStore.setState({ codeRequest: null });
+        jest.setSystemTime(Date.now() + elapsedMs);
+      },
+    });
+  }
+
+  test('returns to the code screen with the address', async () => {
+    await restartAfter(9 * 60_000);
+    expect(await screen.findByText('marina@passada.test')).toBeOnTheScreen();
+  });
+
+  test('stays on Welcome once the code has expired', async () => {
+    await restartAfter(10 * 60_000);
+    expect(screen).toHavePathname('/welcome');
+  });
+
+  test('Back discards the stored request', async () => {
+    const { user } = await restartAfter(0);
+    await user.press(await screen.findByRole('button', { name: 'Voltar' }));
+    expect(await readCodeRequest()).toBeNull();
+  });
+
+  test('signing in discards the stored request', async () => {
+    await restartAfter(0);
+    await waitForPathname('/sign-in/code');
+    enterCode('123456');
+    await waitForPathname('/quiz');
+    expect(await readCodeRequest()).toBeNull();
   });
 });
 

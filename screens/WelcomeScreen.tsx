@@ -1,6 +1,6 @@
 import { Link, router } from 'expo-router';
 import UserX from 'lucide-react-native/icons/user-x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
@@ -13,6 +13,7 @@ import { HeaderBar } from '@/components/ScreenHeader';
 import { TrackArtworkScreen } from '@/components/TrackArtworkScreen';
 import { colors, spacing } from '@/constants/theme';
 import { useSessionStore } from '@/lib/stores/session-store';
+import { restoreCodeRequest } from '@/lib/stores/sign-in-store';
 
 import { SignInOptions } from './sign-in/SignInOptions';
 
@@ -24,6 +25,13 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const wasAccountDeleted = useSessionStore((state) => state.wasAccountDeleted);
+
+  useEffect(() => {
+    void restoreCodeRequest().then((request) => {
+      if (request) router.navigate('/sign-in/code');
+    });
+  }, []);
+
   return (
     <TrackArtworkScreen
       minFreeHeight={MIN_FREE_HEIGHT}

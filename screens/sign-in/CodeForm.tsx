@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -7,7 +8,12 @@ import { FieldError } from '@/components/FieldError';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { showSuccessToast } from '@/components/toast';
-import { type CodeRequest, requestSignInCode, signInWithCode } from '@/lib/stores/sign-in-store';
+import {
+  type CodeRequest,
+  discardStoredCodeRequest,
+  requestSignInCode,
+  signInWithCode,
+} from '@/lib/stores/sign-in-store';
 import {
   type CodeVerification,
   SIGN_IN_CODE_LENGTH,
@@ -30,6 +36,10 @@ export function CodeForm({ request, onSignedIn }: CodeFormProps): ReactElement {
   const [code, setCode] = useState('');
   const [isVerifying, setIsVerifying] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const navigation = useNavigation();
+
+  // Not on unmount, which also happens when Android destroys the activity in the background.
+  useEffect(() => navigation.addListener('beforeRemove', discardStoredCodeRequest), [navigation]);
 
   function describeRefusal(verification: CodeVerification): string {
     if (verification.status === 'expired') return t('account.code.expired');
