@@ -23,10 +23,15 @@ interface WorkoutRowProps {
   onPress?: PressAction;
 }
 
+/** Replaces the space between a figure and its unit with a no-break space. */
+function preventUnitWrapping(text: string): string {
+  return text.replace(/(\d) (h|min|s|km|m)\b/g, '$1\u00A0$2');
+}
+
 export function WorkoutRow({ workout, trailing, onPress }: WorkoutRowProps): ReactElement {
   const { t } = useTranslation();
   const { icon, color } = WORKOUT_APPEARANCE[getWorkoutCategory(workout)];
-  const title = getWorkoutTitle(workout);
+  const title = preventUnitWrapping(getWorkoutTitle(workout));
   // The title of an interval session is only its repeats, and a row has no chip to name the type.
   const needsTypeName = workout.type === 'intervals' && workout.paceZone === 'interval';
   const content = (
@@ -44,7 +49,7 @@ export function WorkoutRow({ workout, trailing, onPress }: WorkoutRowProps): Rea
         <AppText variant="caption">
           {t('workoutText.row.details', {
             weekday: capitalizeFirst(formatDate(workout.date, 'weekday')),
-            duration: describeMinutes(getTotalDurationS(workout.segments)),
+            duration: preventUnitWrapping(describeMinutes(getTotalDurationS(workout.segments))),
           })}
         </AppText>
       </View>
