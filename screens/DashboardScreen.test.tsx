@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createEntitlement, createPacedRun } from '@/tests/support/premium';
 import { createProfile } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
+import { createSchedule } from '@/tests/support/schedule';
 
 const RUNS = [createPacedRun('2026-12-01', 422), createPacedRun('2027-01-10', 409)];
 
@@ -35,6 +36,16 @@ test('compares two runs of the trial week', async () => {
 test('says what to do before the first run', async () => {
   await renderDashboard({ run: [] });
   expect(await screen.findByText(/Corra ao menos 1,5 km com GPS/)).toBeVisible();
+});
+
+test.each([
+  ['2027-01-12', 'Ver o treino de hoje', '/workout/easy-1'],
+  ['2027-01-13', 'Fazer uma corrida livre', '/run/live'],
+])('before the first run, on %s "%s" opens %s', async (date, name, pathname) => {
+  const records = createSchedule({ entitlement: createEntitlement() });
+  const { user } = await renderApp({ url: '/progress', records, now: `${date}T10:00:00Z` });
+  await user.press(await screen.findByRole('button', { name }));
+  expect(screen).toHavePathname(pathname);
 });
 
 test('gives a free runner the teaser and no pace', async () => {

@@ -36,7 +36,8 @@ export const dashboard = {
     startingPoint:
       'Este é o seu ponto de partida. A comparação aparece no próximo treino do mesmo tipo.',
     empty: 'Corra ao menos 1,5 km com GPS para registrar o seu ponto de partida.',
-    emptyAction: 'Ver o treino de hoje',
+    openTodayWorkout: 'Ver o treino de hoje',
+    startFreeRun: 'Fazer uma corrida livre',
   },
   volume: {
     title: 'Volume semanal',

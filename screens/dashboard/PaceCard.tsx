@@ -8,7 +8,9 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Stat';
 import { colors } from '@/constants/theme';
+import { usePlanState } from '@/hooks/use-plan-state';
 import { formatPace } from '@/lib/domain/format';
+import { getUpcomingWorkouts } from '@/lib/domain/plan-changes/plan-state';
 import type { PaceTrend } from '@/lib/domain/premium/dashboard';
 import type { CategoryPace } from '@/lib/domain/premium/pace-comparison';
 import { EmptyHint } from '@/screens/premium/EmptyHint';
@@ -18,6 +20,7 @@ import {
   CategoryRow,
   PaceComparison,
 } from '@/screens/premium/PaceComparison';
+import { openWorkout } from '@/screens/workout/workout-routes';
 
 function PaceCardFrame({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -43,6 +46,25 @@ function CategoryPaceRow({ pace }: { pace: CategoryPace }): ReactElement {
   );
 }
 
+function FirstRunButton(): ReactElement {
+  const { t } = useTranslation();
+  const state = usePlanState();
+  const dueWorkout = state && getUpcomingWorkouts(state).find(({ date }) => date === state.today);
+  return dueWorkout ? (
+    <Button
+      label={t('dashboard.pace.openTodayWorkout')}
+      isCompact
+      onPress={() => openWorkout(dueWorkout.id)}
+    />
+  ) : (
+    <Button
+      label={t('dashboard.pace.startFreeRun')}
+      isCompact
+      onPress={() => router.navigate('/run/live')}
+    />
+  );
+}
+
 function StartingPaceCard({ paces }: { paces: readonly CategoryPace[] }): ReactElement {
   const { t } = useTranslation();
   const [headline, ...others] = paces;
@@ -50,11 +72,7 @@ function StartingPaceCard({ paces }: { paces: readonly CategoryPace[] }): ReactE
     return (
       <PaceCardFrame title={t('dashboard.pace.title')}>
         <EmptyHint icon={Timer} message={t('dashboard.pace.empty')} />
-        <Button
-          label={t('dashboard.pace.emptyAction')}
-          isCompact
-          onPress={() => router.navigate('/')}
-        />
+        <FirstRunButton />
       </PaceCardFrame>
     );
   }
