@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -5,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { AiConsentSheet } from '@/components/AiConsentSheet';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Screen } from '@/components/Screen';
-import { useConsent } from '@/hooks/use-records';
+import { useConsent, useProfile } from '@/hooks/use-records';
 import { isEmergencyMessage } from '@/lib/domain/chat/emergency';
 import { validateQuestion } from '@/lib/domain/chat/thread';
 import { sendQuestion } from '@/lib/stores/chat-actions';
@@ -26,6 +27,7 @@ import { useChatQuota } from './chat/use-chat-quota';
 
 export function CoachChatScreen(): ReactElement {
   const { t } = useTranslation();
+  const profile = useProfile();
   const thread = useRecordStore((state) => selectThread(state.records));
   const { sendingMessageId, storageError } = useChatDeliveryStore();
   const aiConsent = useConsent('ai');
@@ -37,6 +39,8 @@ export function CoachChatScreen(): ReactElement {
   const isAtLimit = quota?.remainingCount === 0;
   // No offer or suggestion competes with the emergency card.
   const isEmergencyShown = thread[0]?.isEmergency === true;
+
+  if (!profile) return <Redirect href="/quiz" />;
 
   const storeQuestion = async (text: string): Promise<void> => {
     try {

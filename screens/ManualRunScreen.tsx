@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CheckboxRow } from '@/components/CheckboxRow';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -16,6 +17,7 @@ import { showSuccessToast } from '@/components/toast';
 import { colors } from '@/constants/theme';
 import { getWorkoutTitle } from '@/constants/workout-text';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useProfile } from '@/hooks/use-records';
 import { formatDate } from '@/lib/domain/format-date';
 import { isWorkoutCompletedBy } from '@/lib/domain/plan/workout-status';
 import { saveRecord } from '@/lib/stores/record-store';
@@ -30,16 +32,19 @@ import { RunStatRow } from './runs/RunStatRow';
 export function ManualRunScreen(): ReactElement {
   const { t } = useTranslation();
   const { workoutId } = useLocalSearchParams<{ workoutId?: string }>();
+  const profile = useProfile();
   const form = useManualRunForm(workoutId);
   const { values, updateValues, distanceError, durationError, workout, run } = form;
   const scrollRef = useRef<ScrollView>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const leaveGuard = useLeaveGuard(form.isEdited && !isSaved);
+  const leaveGuard = useLeaveGuard(profile !== undefined && form.isEdited && !isSaved);
 
   useEffect(() => {
     if (isSaved) router.dismissTo(workoutId ? '/' : '/runs');
   }, [isSaved, workoutId]);
+
+  if (!profile) return <Redirect href="/quiz" />;
 
   const saveRun = async (): Promise<void> => {
     setHasSubmitted(true);
@@ -56,7 +61,13 @@ export function ManualRunScreen(): ReactElement {
     <Screen
       scrollRef={scrollRef}
       header={<ScreenHeader title={t('runs.manual.title')} />}
-      footer={<Button label={t('runs.save')} isLoading={isSaved} onPress={saveRun} />}
+      footer={
+        <>
+          <Button label={t('runs.save')} isLoading={isSaved} onPress={saveRun} />
+          {/* The discard sheet's cancel button covers Save. */}
+          {!leaveGuard.isAsking && <DoubleTapGuard />}
+        </>
+      }
     >
       <Row style={styles.fields}>
         <DistanceField

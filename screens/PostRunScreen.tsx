@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { Redirect, router, Stack } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { Screen } from '@/components/Screen';
@@ -27,6 +27,8 @@ export function PostRunScreen(): ReactElement {
     router.dismissTo('/');
   }, [recording]);
 
+  // Saving needs the profile's weight. The recording is kept until the quiz has provided it.
+  if (recording && !profile) return <Redirect href="/quiz" />;
   return (
     <>
       <Stack.Screen options={{ gestureEnabled: false, animation: 'fade' }} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { InjuryWarning } from '@/components/InjuryWarning';
 import { Screen } from '@/components/Screen';
 import { useDraftPlan } from '@/hooks/use-draft-plan';
@@ -37,6 +38,8 @@ function ActivePlan({ state, hasDraft }: { state: PlanState; hasDraft: boolean }
     notices
       .filter(({ kind }) => leadingKinds.includes(kind) === (position === 'leading'))
       .map((notice) => <NoticeCard key={notice.id} state={state} notice={notice} />);
+  // Remounts when a notice is removed, because the next card then moves under the finger.
+  const doubleTapGuard = <DoubleTapGuard key={notices.map(({ id }) => id).join()} />;
 
   if (isPlanFinished(state)) {
     return (
@@ -44,6 +47,7 @@ function ActivePlan({ state, hasDraft }: { state: PlanState; hasDraft: boolean }
         {renderNotices('leading')}
         <PlanStatusView status={hasDraft ? 'draft' : 'finished'} />
         <QuickLinks />
+        {doubleTapGuard}
       </>
     );
   }
@@ -58,6 +62,7 @@ function ActivePlan({ state, hasDraft }: { state: PlanState; hasDraft: boolean }
         {getPlanWeek(state.plan.startDate, state.today) <= 1 && <InjuryWarning plan={state.plan} />}
       </PlanCalendar>
       <ReminderPrompt />
+      {doubleTapGuard}
     </>
   );
 }

@@ -1,10 +1,11 @@
 import Send from 'lucide-react-native/icons/send';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { TextField } from '@/components/TextField';
 import { showSuccessToast } from '@/components/toast';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -48,7 +49,11 @@ export function TicketForm(): ReactElement {
           setError(undefined);
         }}
       />
-      <Button label={t('support.form.send')} icon={Send} onPress={handleSubmit} />
+      <View>
+        <Button label={t('support.form.send')} icon={Send} onPress={handleSubmit} />
+        {/* Sending empties the field, so a second tap would report an empty message. */}
+        {text === '' && <DoubleTapGuard />}
+      </View>
       <ConfirmSheet
         isVisible={leaveGuard.isAsking}
         title={t('support.discard.title')}
