@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { useBottomMargin } from './Screen';
+import { reportSheetClosed } from './SheetCloseGuard';
 import { ToastHost } from './ToastHost';
 
 const SLIDE_DISTANCE = 120;
@@ -35,6 +36,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
+  useLayoutEffect(() => (isVisible ? reportSheetClosed : undefined), [isVisible]);
   if (!isVisible) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>

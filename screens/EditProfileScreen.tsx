@@ -5,7 +5,6 @@ import { Keyboard, type LayoutChangeEvent, type ScrollView, StyleSheet, View } f
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { FadeIn } from '@/components/FadeIn';
 import { navigateBack } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
@@ -67,13 +66,7 @@ function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
     <Screen
       scrollRef={scrollRef}
       header={<ScreenHeader title={t('profile.editor.title')} />}
-      footer={
-        <>
-          <Button label={t('common.save')} isDisabled={!hasChanges} onPress={handleSave} />
-          {/* The discard sheet's cancel button covers Save. */}
-          {!leaveGuard.isAsking && <DoubleTapGuard />}
-        </>
-      }
+      footer={<Button label={t('common.save')} isDisabled={!hasChanges} onPress={handleSave} />}
     >
       {QUIZ_STEPS.map((step) => {
         const shownErrors = areErrorsShown ? findAnswerErrors(step, answers, context) : [];

@@ -8,7 +8,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CheckboxRow } from '@/components/CheckboxRow';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -61,13 +60,7 @@ export function ManualRunScreen(): ReactElement {
     <Screen
       scrollRef={scrollRef}
       header={<ScreenHeader title={t('runs.manual.title')} />}
-      footer={
-        <>
-          <Button label={t('runs.save')} isLoading={isSaved} onPress={saveRun} />
-          {/* The discard sheet's cancel button covers Save. */}
-          {!leaveGuard.isAsking && <DoubleTapGuard />}
-        </>
-      }
+      footer={<Button label={t('runs.save')} isLoading={isSaved} onPress={saveRun} />}
     >
       <Row style={styles.fields}>
         <DistanceField

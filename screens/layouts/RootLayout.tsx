@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
+import { SheetCloseGuard } from '@/components/SheetCloseGuard';
 import { ToastHost } from '@/components/ToastHost';
 import { navigationTheme, paperTheme, STACK_OPTIONS } from '@/constants/library-themes';
 import { startDeletedAccountCleanup } from '@/lib/stores/deleted-account-cleanup';
@@ -45,6 +46,7 @@ export function RootLayout(): ReactElement | null {
             <Stack.Screen name="(signed-out)" />
           </Stack.Protected>
         </Stack>
+        <SheetCloseGuard />
         <ToastHost />
       </ThemeProvider>
     </PaperThemeProvider>
