@@ -8,16 +8,16 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { formatPaceRange } from '@/lib/domain/format';
 import { clampValue } from '@/lib/domain/math';
 import { getMidPace } from '@/lib/domain/plan/segments';
+import { PACE_TOLERANCE_SEC_PER_KM } from '@/lib/domain/run-metrics';
 import type { Segment } from '@/types/plan';
 
 const TARGET_WIDTH_PERCENT = 30;
-const MIN_RANGE_SEC_PER_KM = 10;
 const MARKER_SIZE = 20;
 const TRACK_HEIGHT = 8;
 
-/** The target range is the middle of the track, and a faster pace is further right. */
+/** The band in the middle holds every on-target pace, and a faster pace is further right. */
 function getMarkerPercent(paceSecPerKm: number, step: Segment): number {
-  const rangeSecPerKm = Math.max(MIN_RANGE_SEC_PER_KM, step.paceMaxSec - step.paceMinSec);
+  const rangeSecPerKm = step.paceMaxSec - step.paceMinSec + 2 * PACE_TOLERANCE_SEC_PER_KM;
   const offsetPercent = ((getMidPace(step) - paceSecPerKm) / rangeSecPerKm) * TARGET_WIDTH_PERCENT;
   return clampValue(50 + offsetPercent, 3, 97);
 }

@@ -10,10 +10,10 @@ import { formatDuration, formatKm, formatNumber } from '@/lib/domain/format';
 import { isEffortBased } from '@/lib/domain/plan/effort';
 import type { WorkoutStep } from '@/lib/domain/plan/segments';
 import { getWorkoutCategory } from '@/lib/domain/plan/workout-category';
+import { getPaceVerdict } from '@/lib/domain/run-metrics';
 import { getRemainingAmount, getStepAmount } from '@/lib/domain/tracking/guidance';
 import {
   getCurrentPace,
-  getPaceVerdict,
   getTreadmillSpeedKmh,
   hasPaceTarget,
 } from '@/lib/domain/tracking/live-metrics';

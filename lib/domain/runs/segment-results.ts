@@ -1,18 +1,12 @@
-import { calculatePace } from '@/lib/domain/run-metrics';
+import { calculatePace, getPaceVerdict, type PaceVerdict } from '@/lib/domain/run-metrics';
 import type { SegmentResult } from '@/types/run';
 
-export type SegmentVerdict = 'onTarget' | 'fast' | 'slow' | 'skipped';
-
-// GPS cannot time a short repeat more precisely than this.
-const PACE_TOLERANCE_SEC_PER_KM = 5;
+export type SegmentVerdict = PaceVerdict | 'skipped';
 
 export function getSegmentVerdict(result: SegmentResult): SegmentVerdict {
   if (result.isSkipped) return 'skipped';
   if (result.distanceM === 0) return 'slow';
-  const paceSecPerKm = calculatePace(result.distanceM, result.durationS);
-  if (paceSecPerKm < result.paceMinSec - PACE_TOLERANCE_SEC_PER_KM) return 'fast';
-  if (paceSecPerKm > result.paceMaxSec + PACE_TOLERANCE_SEC_PER_KM) return 'slow';
-  return 'onTarget';
+  return getPaceVerdict(calculatePace(result.distanceM, result.durationS), result);
 }
 
 /** Counts the work segments only: not the warm-up, the recoveries or the cool-down. */

@@ -1,8 +1,9 @@
 import type { WorkoutStep } from '@/lib/domain/plan/segments';
+import { getPaceVerdict, type PaceVerdict } from '@/lib/domain/run-metrics';
 
 import { CADENCE_CUE_INTERVAL_MS, isCadenceLow } from './cadence-cue';
 import { getCurrentStep } from './guidance';
-import { getCurrentPace, getPaceVerdict, hasPaceTarget, type PaceVerdict } from './live-metrics';
+import { getCurrentPace, hasPaceTarget } from './live-metrics';
 import { isAutoPaused, type RunState } from './run-state';
 import { getLastEffort } from './totals';
 

@@ -1,5 +1,6 @@
 import { GPS_NOISE_MODELS } from '@/dev/gps-noise';
 import { createSyntheticTrack } from '@/dev/synthetic-track';
+import { getPaceVerdict } from '@/lib/domain/run-metrics';
 import { createSegment } from '@/tests/support/records';
 import {
   createEntry,
@@ -8,7 +9,7 @@ import {
   toFixEntries,
 } from '@/tests/support/tracking';
 
-import { getCurrentPace, getFixSignal, getPaceVerdict } from './live-metrics';
+import { getCurrentPace, getFixSignal } from './live-metrics';
 import { reduceRun } from './run-state';
 
 const createTrack = (...legs) =>

@@ -12,7 +12,6 @@ import { isUsableFix } from './sample';
 const MAX_STRONG_ACCURACY_M = 15;
 const SIGNAL_TIMEOUT_MS = 10_000;
 const PACE_WINDOW_S = { min: 8, max: 30 };
-const PACE_TOLERANCE_SEC_PER_KM = 5;
 
 export type GpsSignal = 'searching' | 'strong' | 'fair' | 'weak';
 
@@ -55,13 +54,6 @@ export function getCurrentPace(state: RunState): number | null {
 /** Recoveries, walks and run/walk workouts are run by feel. */
 export function hasPaceTarget(workout: Workout, step: Segment): boolean {
   return step.kind !== 'recovery' && !isWalk(step) && !isEffortBased(workout);
-}
-
-export type PaceVerdict = 'onTarget' | 'fast' | 'slow';
-
-export function getPaceVerdict(paceSecPerKm: number, step: Segment): PaceVerdict {
-  if (paceSecPerKm < step.paceMinSec - PACE_TOLERANCE_SEC_PER_KM) return 'fast';
-  return paceSecPerKm > step.paceMaxSec + PACE_TOLERANCE_SEC_PER_KM ? 'slow' : 'onTarget';
 }
 
 /** The middle of the step's pace range, as a treadmill shows it. */
