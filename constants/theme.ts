@@ -29,6 +29,14 @@ export const colors = {
   mapWater: '#12202C',
 } as const;
 
+/** Google's sign-in guidelines require its mark in these colours. */
+export const googleColors = {
+  red: '#EA4335',
+  blue: '#4285F4',
+  yellow: '#FBBC05',
+  green: '#34A853',
+} as const;
+
 /** `color` is `#RRGGBB`. The default opacity is the one behind a chip's text. */
 export function applyOpacity(color: string, opacity = 0.13): string {
   return `${color}${Math.round(opacity * 255)
