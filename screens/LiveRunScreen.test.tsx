@@ -6,7 +6,7 @@ import { useTrackingStore } from '@/lib/stores/tracking-store';
 import { advanceSeconds, openLiveRun, pressButton, startLiveRun } from '@/tests/support/live-run';
 import { killTracker } from '@/tests/support/kill-tracker';
 import { renderApp } from '@/tests/support/render-app';
-import { createProfile } from '@/tests/support/records';
+import { createProfile, createWorkout } from '@/tests/support/records';
 import { setDevSettings } from '@/tests/support/services';
 import { createIntervalWorkout } from '@/tests/support/tracking';
 
@@ -78,6 +78,11 @@ describe('a run in progress', () => {
     await pressButton(user, 'Pausar');
     await advanceSeconds(20);
     expect(getStat('Tempo: 0:10')).toBeOnTheScreen();
+  });
+
+  it('labels the countdown of a continuous run, to tell it from the distance covered', async () => {
+    await startLiveRun({ workout: createWorkout() });
+    expect(screen.getByText('Corrida leve · faltam')).toBeOnTheScreen();
   });
 
   it('shows the next step with its target after a skip', async () => {

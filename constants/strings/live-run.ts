@@ -66,6 +66,7 @@ export const liveRun = {
     repeat: '{{name}} {{number}} de {{total}}',
     summary: '{{name}} · {{amount}}',
     next: 'A seguir: {{step}}',
+    onlyStepTitle: '{{name}} · faltam',
     skip: 'Pular etapa',
     remaining: 'Faltam',
     target: 'alvo {{range}} /km',

@@ -68,11 +68,14 @@ export function StepCard({ state, workout, step }: StepCardProps): ReactElement 
   const remainingAmount = getRemainingAmount(step, guidance.stepStart, totals);
   const paceSecPerKm = getCurrentPace(state);
   const hasGauge = !setup.isTreadmill && hasPaceTarget(workout, step);
+  const stepTitle = getStepTitle(step, workout);
   const hint = step.kind === 'recovery' ? 'recover' : 'byFeel';
 
   return (
     <HeroCard
-      title={getStepTitle(step, workout)}
+      title={
+        guidance.steps.length > 1 ? stepTitle : t('liveRun.step.onlyStepTitle', { name: stepTitle })
+      }
       color={color}
       note={nextStep && t('liveRun.step.next', { step: summarizeStep(nextStep, workout) })}
       main={getRemainingFigure(step, remainingAmount)}
